@@ -1,0 +1,17 @@
+import type { Collections } from "./collections";
+
+interface PhotoOwner {
+  id: string;
+  photoPath?: string;
+  backPhotoPath?: string;
+}
+
+export function getPhotoPaths(record: PhotoOwner): string[] {
+  return [record.photoPath, record.backPhotoPath].filter((path) => path !== undefined);
+}
+
+/** Returns every photo that a record refers to, the records in Recently deleted included. */
+export function collectPhotoPaths({ receipts, documents, deletedRecords }: Collections): Set<string> {
+  const owners = [...receipts, ...documents, ...deletedRecords.map((entry) => entry.record)];
+  return new Set(owners.flatMap(getPhotoPaths));
+}

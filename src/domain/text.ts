@@ -1,0 +1,14 @@
+import deburr from "lodash.deburr";
+
+/** Orders by UTF-16 code unit, which is chronological for dates and costs no `Intl` call. */
+export function compareText(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+/** Removes case, accents and extra white space, so that "Straßencafé" matches "STRASSENCAFE". */
+export function normalizeForSearch(text: string): string {
+  return deburr(text.toLowerCase().normalize("NFD")).replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim();
+}
