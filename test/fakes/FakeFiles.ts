@@ -1,0 +1,151 @@
+import type { ExportFile, Files, PickedFile } from "../../src/services/files";
+import type { FaultInjector } from "./FaultInjector";
+import type { PhoneState } from "./phoneState";
+
+interface SavedFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export class FakeFiles implements Files {
+  readonly canSaveToDirectory: boolean;
+  /** Small and odd, so that chunk boundaries fall inside tokens and multi-byte characters. */
+  chunkSizeBytes = 61;
+  /** Picked files that the app has not closed. */
+  openPickedFileCount = 0;
+  /** The copies that `saveToDirectory` made. */
+  readonly savedFiles: SavedFile[] = [];
+  private readonly phone: PhoneState;
+  private readonly faults: FaultInjector;
+  private readonly queuedFiles: { bytes: Buffer; sizeBytes: number }[] = [];
+  private readonly queuedDirectoryResults: boolean[] = [];
+  private readonly openExportUris = new Set<string>();
+
+  constructor(phone: PhoneState, faults: FaultInjector) {
+    this.phone = phone;
+    this.faults = faults;
+    this.canSaveToDirectory = phone.platform === "android";
+  }
+
+  getAvailableBytes(): Promise<number> {
+    return this.faults.runOperation(() => this.phone.disk.availableBytes);
+  }
+
+  createExportFile(name: string): Promise<ExportFile> {
+    const uri = `file:///cache/exports/${name}`;
+    return this.faults.runOperation(() => {
+      this.removeExportFile(uri);
+      this.phone.exportFiles.set(uri, []);
+      this.openExportUris.add(uri);
+      return {
+        uri,
+        name,
+        write: (text) => this.appendBytes(uri, Buffer.from(text)),
+        close: () => this.faults.runOperation(() => void this.openExportUris.delete(uri)),
+        discard: () => this.faults.runOperation(() => this.removeExportFile(uri)),
+      };
+    });
+  }
+
+  removeExportFiles(): Promise<void> {
+    return this.faults.runOperation(() => this.listExportUris().forEach((uri) => this.removeExportFile(uri)));
+  }
+
+  /** With nothing queued, the user picks a directory. */
+  saveToDirectory(file: ExportFile, mimeType: string): Promise<boolean> {
+    return this.faults.runOperation(() => {
+      if (!this.canSaveToDirectory || this.openExportUris.has(file.uri)) {
+        throw new Error(`saveToDirectory needs Android and a closed file, received ${file.uri}`);
+      }
+      const isDirectoryPicked = this.queuedDirectoryResults.shift() ?? true;
+      if (isDirectoryPicked) {
+        this.savedFiles.push({ name: file.name, mimeType, text: this.readExportText(file.uri) });
+      }
+      return isDirectoryPicked;
+    });
+  }
+
+  /** With nothing queued, the user cancels. */
+  pickFile(): Promise<PickedFile | undefined> {
+    return this.faults.runOperation(() => {
+      const file = this.queuedFiles.shift();
+      return file && this.openPickedFile(file.bytes, file.sizeBytes);
+    });
+  }
+
+  /** The next pick returns this file. `sizeBytes` lets a test claim a size without building the contents. */
+  queueFile(contents: string | Uint8Array, sizeBytes?: number): void {
+    const bytes = Buffer.from(contents);
+    this.queuedFiles.push({ bytes, sizeBytes: sizeBytes ?? bytes.length });
+  }
+
+  /** False makes the user cancel the next directory picker. */
+  queueDirectoryResult(isDirectoryPicked: boolean): void {
+    this.queuedDirectoryResults.push(isDirectoryPicked);
+  }
+
+  /** Also limits photo writes. */
+  setAvailableBytes(byteCount: number): void {
+    this.phone.disk.availableBytes = byteCount;
+  }
+
+  listExportUris(): string[] {
+    return [...this.phone.exportFiles.keys()];
+  }
+
+  readExportText(uri: string): string {
+    return Buffer.concat(this.getExportChunks(uri)).toString();
+  }
+
+  private getExportChunks(uri: string): Buffer[] {
+    const chunks = this.phone.exportFiles.get(uri);
+    if (!chunks) {
+      throw new Error(`No export file at ${uri}`);
+    }
+    return chunks;
+  }
+
+  private appendBytes(uri: string, bytes: Buffer): Promise<void> {
+    const appendChunk = (chunk: Buffer): void => {
+      if (!this.openExportUris.has(uri)) {
+        throw new Error(`Cannot write to the closed file ${uri}`);
+      }
+      this.phone.disk.allocate(chunk.length);
+      this.getExportChunks(uri).push(chunk);
+    };
+    return this.faults.runOperation(
+      () => appendChunk(bytes),
+      () => appendChunk(bytes.subarray(0, Math.floor(bytes.length / 2))),
+    );
+  }
+
+  private removeExportFile(uri: string): void {
+    this.phone.exportFiles.get(uri)?.forEach((chunk) => this.phone.disk.release(chunk.length));
+    this.phone.exportFiles.delete(uri);
+    this.openExportUris.delete(uri);
+  }
+
+  private openPickedFile(bytes: Buffer, sizeBytes: number): PickedFile {
+    let offset = 0;
+    let isOpen = true;
+    this.openPickedFileCount += 1;
+    return {
+      sizeBytes,
+      readChunk: () =>
+        this.faults.runOperation(() => {
+          if (!isOpen) {
+            throw new Error("Cannot read from a closed file");
+          }
+          const chunk = Uint8Array.from(bytes.subarray(offset, offset + this.chunkSizeBytes));
+          offset += chunk.length;
+          return chunk.length > 0 ? chunk : undefined;
+        }),
+      close: () =>
+        this.faults.runOperation(() => {
+          this.openPickedFileCount -= isOpen ? 1 : 0;
+          isOpen = false;
+        }),
+    };
+  }
+}

@@ -1,0 +1,27 @@
+import type { AppLifecycle, AppStatus } from "../../src/services/services";
+import type { FaultInjector } from "./FaultInjector";
+
+export class FakeLifecycle implements AppLifecycle {
+  isSplashScreenVisible = true;
+  private readonly faults: FaultInjector;
+  private readonly listeners = new Set<(status: AppStatus) => void>();
+
+  constructor(faults: FaultInjector) {
+    this.faults = faults;
+  }
+
+  subscribe(listener: (status: AppStatus) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  hideSplashScreen(): void {
+    this.isSplashScreenVisible = false;
+  }
+
+  emit(status: AppStatus): void {
+    if (!this.faults.isStopped) {
+      this.listeners.forEach((listener) => listener(status));
+    }
+  }
+}

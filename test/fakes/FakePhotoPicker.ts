@@ -1,0 +1,76 @@
+import type { PhotoPicker, PhotoPickResult, PhotoSource } from "../../src/services/photos";
+import type { FaultInjector } from "./FaultInjector";
+import type { PhoneState } from "./phoneState";
+
+export class FakePhotoPicker implements PhotoPicker {
+  readonly requestedSources: PhotoSource[] = [];
+  private readonly phone: PhoneState;
+  private readonly faults: FaultInjector;
+  private readonly queuedResults: (PhotoPickResult | Error)[] = [];
+
+  constructor(phone: PhoneState, faults: FaultInjector) {
+    this.phone = phone;
+    this.faults = faults;
+  }
+
+  /** The picker's copies that the app has not deleted: base64 contents by URI. */
+  get cachedPhotos(): Map<string, string> {
+    return this.phone.pickerCache;
+  }
+
+  /** With nothing queued, the user cancels. */
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
+    return this.faults.runUncounted(() => {
+      this.requestedSources.push(source);
+      const result = this.queuedResults.shift() ?? { status: "cancelled" };
+      if (result instanceof Error) {
+        throw result;
+      }
+      return result;
+    });
+  }
+
+  getPendingPhotoUri(): Promise<string | undefined> {
+    return this.faults.runUncounted(() => {
+      const uri = this.phone.pendingPhotoUri;
+      this.phone.pendingPhotoUri = undefined;
+      return uri;
+    });
+  }
+
+  /** The next pick succeeds. Returns the photo's URI and contents; by default each photo is different. */
+  queuePhoto(base64?: string): { uri: string; base64: string } {
+    const photo = this.cachePhoto(base64);
+    this.queueResult({ status: "picked", uri: photo.uri });
+    return photo;
+  }
+
+  /** An `Error` makes the pick reject. */
+  queueResult(result: PhotoPickResult | Error): void {
+    this.queuedResults.push(result);
+  }
+
+  /** A photo was taken while Android had destroyed the app. It survives `restart()`. */
+  setPendingPhoto(base64?: string): { uri: string; base64: string } {
+    const photo = this.cachePhoto(base64);
+    this.phone.pendingPhotoUri = photo.uri;
+    return photo;
+  }
+
+  private cachePhoto(contents: string | undefined): { uri: string; base64: string } {
+    this.phone.pickedPhotoCount += 1;
+    const uri = `file:///cache/ImagePicker/${this.phone.pickedPhotoCount}.jpg`;
+    const base64 = contents ?? createJpegBase64(uri);
+    this.phone.pickerCache.set(uri, base64);
+    return { uri, base64 };
+  }
+}
+
+/** Returns `content` between the start and end markers of a JPEG file. */
+export function createJpegBase64(content: string): string {
+  return Buffer.concat([
+    Buffer.from([0xff, 0xd8, 0xff, 0xe0]),
+    Buffer.from(content),
+    Buffer.from([0xff, 0xd9]),
+  ]).toString("base64");
+}
