@@ -3,9 +3,25 @@ import { Platform } from "react-native";
 
 import { createDeviceNotifier } from "./deviceNotifier";
 
-// Under Jest, expo reports Expo Go, where importing expo-notifications logs a warning about push.
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
-jest.mock("expo-notifications");
+// The package cannot be loaded for an automatic mock: jest-expo lacks its Android modules.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  AndroidNotificationPriority: { HIGH: "high" },
+  DEFAULT_ACTION_IDENTIFIER: "expo.modules.notifications.actions.DEFAULT",
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const LABELS = { channelName: "Erinnerungen", done: "Erledigt", snooze: "Später" };
 const PAYLOAD = { title: "Tablette", body: "08:00", data: { taskId: "task-1" } };
