@@ -1,5 +1,11 @@
 import type { BackupStatus } from "./backupStatus";
-import { getComparator, type CollectionName, type Collections, type RecordTypes } from "./collections";
+import {
+  getComparator,
+  mapCollections,
+  type CollectionName,
+  type Collections,
+  type RecordTypes,
+} from "./collections";
 import type { Instant } from "./dates";
 import type { Settings } from "./settings";
 import { mergeSorted } from "./sortedArrays";
@@ -14,14 +20,7 @@ export function createEmptyData(settings: Settings, createdAt: Instant): AppData
   return {
     settings,
     backupStatus: { reminderPeriodStartedAt: createdAt, hasChangesSinceBackup: false },
-    tasks: [],
-    completions: [],
-    lists: [],
-    items: [],
-    itemHistory: [],
-    receipts: [],
-    documents: [],
-    deletedRecords: [],
+    ...mapCollections(() => []),
   };
 }
 

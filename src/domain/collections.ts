@@ -79,3 +79,12 @@ export function getComparator<Name extends CollectionName>(
   const { compare } = COLLECTIONS[name];
   return (first, second) => compare(first, second) || compareText(first.id, second.id);
 }
+
+export function mapCollections<Value>(
+  getValue: (name: CollectionName) => Value,
+): Record<CollectionName, Value> {
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, getValue(name)])) as Record<
+    CollectionName,
+    Value
+  >;
+}
