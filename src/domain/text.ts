@@ -12,3 +12,8 @@ export function compareText(first: string, second: string): number {
 export function normalizeForSearch(text: string): string {
   return deburr(text.toLowerCase().normalize("NFD")).replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim();
 }
+
+/** Month and weekday names are lower case in most languages, and a heading starts with a capital. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,56 @@
+import type { Translation } from "../../translationTypes";
+import type { common as english } from "../en/common";
+
+export const common: Translation<typeof english> = {
+  add: "Hinzufügen",
+  back: "Zurück",
+  cancel: "Abbrechen",
+  close: "Schließen",
+  continue: "Weiter",
+  delete: "Löschen",
+  edit: "Bearbeiten",
+  ok: "OK",
+  save: "Speichern",
+  share: "Teilen",
+  undo: "Rückgängig",
+  tryAgain: "Erneut versuchen",
+  moreOptions: "Weitere Optionen",
+  none: "Keine",
+  note: "Notiz",
+  date: "Datum",
+  time: "Uhrzeit",
+  today: "Heute",
+  tomorrow: "Morgen",
+  yesterday: "Gestern",
+  search: "Suchen",
+  clearSearch: "Suche leeren",
+  settings: "Einstellungen",
+  modules: {
+    home: "Start",
+    tasks: "Aufgaben",
+    shopping: "Einkauf",
+    receipts: "Belege",
+    spending: "Ausgaben",
+    documents: "Dokumente",
+  },
+  deleted: "„%{name}“ gelöscht",
+  deleteQuestion: "„%{name}“ löschen?",
+  deleteExplanation: "Unter „Zuletzt gelöscht“ in den Einstellungen bleibt alles 30 Tage erhalten.",
+  saveFailed:
+    "Das ließ sich nicht speichern. Prüfe, ob dein Handy noch Speicherplatz hat, und versuche es erneut.",
+  tooLong: {
+    one: "Hier passt %{count} Zeichen.",
+    other: "Hier passen bis zu %{count} Zeichen.",
+  },
+  unsaved: {
+    title: "Ohne Speichern schließen?",
+    message: "Deine Änderungen sind noch nicht gespeichert.",
+    discard: "Änderungen verwerfen",
+    keepEditing: "Weiter bearbeiten",
+  },
+  renderError: {
+    title: "Diese Ansicht ließ sich nicht öffnen",
+    message: "Alles, was du gespeichert hast, ist noch da.",
+    action: "Zurück zum Start",
+  },
+};

@@ -1,0 +1,4 @@
+import type { Translation } from "../../translationTypes";
+import type { shopping as english } from "../en/shopping";
+
+export const shopping: Translation<typeof english> = {};

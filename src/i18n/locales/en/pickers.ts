@@ -1,0 +1,17 @@
+export const pickers = {
+  typeDate: "Type a date",
+  typeTime: "Type a time",
+  dateExample: "Write the date like %{example}.",
+  timeExample: "Write the time like %{example}.",
+  use: "Use %{value}",
+  removeDate: "Remove the date",
+  notSet: "Not set",
+  earlier: "Earlier",
+  later: "Later",
+  chooseYear: "%{period}, choose a year",
+  hour: "Hour",
+  minute: "Minute",
+  dayPeriod: "Half of the day",
+  am: "am",
+  pm: "pm",
+} as const;

@@ -1,0 +1,1 @@
+export const spending = {} as const;

@@ -1,0 +1,1 @@
+export const taskEditor = {} as const;

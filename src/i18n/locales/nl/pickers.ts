@@ -1,0 +1,20 @@
+import type { Translation } from "../../translationTypes";
+import type { pickers as english } from "../en/pickers";
+
+export const pickers: Translation<typeof english> = {
+  typeDate: "Typ een datum",
+  typeTime: "Typ een tijd",
+  dateExample: "Schrijf de datum zo: %{example}",
+  timeExample: "Schrijf de tijd zo: %{example}",
+  use: "%{value} kiezen",
+  removeDate: "Datum weghalen",
+  notSet: "Niet ingesteld",
+  earlier: "Eerder",
+  later: "Later",
+  chooseYear: "%{period}, jaar kiezen",
+  hour: "Uur",
+  minute: "Minuut",
+  dayPeriod: "Dagdeel",
+  am: "voormiddag",
+  pm: "namiddag",
+};
