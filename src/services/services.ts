@@ -40,6 +40,11 @@ export interface SystemLinks {
   openSystemSettings(): Promise<void>;
 }
 
+export interface ScreenReader {
+  /** Reports whether VoiceOver or TalkBack is on, now and after each change. Returns the unsubscribe function. */
+  subscribe(listener: (isEnabled: boolean) => void): () => void;
+}
+
 export interface Haptics {
   playLightImpact(): void;
 }
@@ -65,6 +70,7 @@ export interface Services {
   links: SystemLinks;
   clock: Clock;
   lifecycle: AppLifecycle;
+  screenReader: ScreenReader;
   haptics: Haptics;
   deviceLock: DeviceLock;
   appVersion: string;

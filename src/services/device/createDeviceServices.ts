@@ -4,9 +4,9 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { openSettings, openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
-import { AppState, Share } from "react-native";
+import { AccessibilityInfo, AppState, Share } from "react-native";
 
-import type { AppLifecycle, Haptics, Services, Sharing, SystemLinks } from "../services";
+import type { AppLifecycle, Haptics, ScreenReader, Services, Sharing, SystemLinks } from "../services";
 import { deviceFiles } from "./deviceFiles";
 import { deviceClock, getDeviceLocale } from "./deviceLocale";
 import { deviceLock } from "./deviceLock";
@@ -40,6 +40,14 @@ const lifecycle: AppLifecycle = {
   hideSplashScreen: () => SplashScreen.hide(),
 };
 
+const screenReader: ScreenReader = {
+  subscribe(listener) {
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener("screenReaderChanged", listener);
+    return () => subscription.remove();
+  },
+};
+
 const haptics: Haptics = {
   playLightImpact() {
     // The action that the haptic confirms has succeeded, whether or not the device can vibrate.
@@ -58,6 +66,7 @@ export function createDeviceServices(): Services {
     links,
     clock: deviceClock,
     lifecycle,
+    screenReader,
     haptics,
     deviceLock,
     appVersion: Constants.expoConfig?.version ?? "",

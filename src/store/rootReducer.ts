@@ -1,0 +1,32 @@
+import { combineReducers, type Action, type Reducer } from "@reduxjs/toolkit";
+
+import { createEmptyData, type AppData } from "../domain/appData";
+import { createDefaultSettings } from "../domain/settings";
+import type { Services } from "../services/services";
+import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceState";
+import { reduceNotice, type NoticeState } from "./core/noticeState";
+import { reduceCoreData } from "./core/reduceCoreData";
+import { reduceStorage, type StorageState } from "./core/storageState";
+
+export interface RootState {
+  data: AppData;
+  storage: StorageState;
+  device: DeviceState;
+  notice: NoticeState;
+}
+
+// These are plain functions because Immer would walk a whole collection on every change to it.
+const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [reduceCoreData];
+
+export function createRootReducer(services: Services): Reducer<RootState> {
+  const { languageCodes, currencyCode } = services.getDeviceLocale();
+  const settings = createDefaultSettings(languageCodes, currencyCode);
+  const initialData = createEmptyData(settings, readClock(services.clock).instant);
+  return combineReducers({
+    data: (data: AppData = initialData, action: Action) =>
+      DATA_REDUCERS.reduce((result, reduceData) => reduceData(result, action), data),
+    storage: reduceStorage,
+    device: createDeviceReducer(services),
+    notice: reduceNotice,
+  });
+}
