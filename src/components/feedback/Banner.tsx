@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Tone } from "../../theme/colors";
+import { useTheme } from "../../theme/ThemeContext";
+import { RADIUS, SPACING } from "../../theme/tokens";
+import { AppText } from "../AppText";
+import type { UserAction } from "../controls/Button";
+import { InlineButton } from "../controls/InlineButton";
+import { Icon, type IconName } from "../Icon";
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  actions?: readonly UserAction[];
+}
+
+export function Banner({ tone, icon, message, actions = [] }: BannerProps): ReactNode {
+  const { colors, isHighContrast, borderWidth } = useTheme();
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[`${tone}Container`] },
+        isHighContrast && { borderWidth, borderColor: colors[tone] },
+      ]}
+    >
+      <View style={styles.message}>
+        <Icon name={icon} color={tone} />
+        <AppText variant="detail" style={styles.text}>
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <InlineButton key={action.label} {...action} color={tone} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    padding: SPACING.xs,
+    borderRadius: RADIUS.button,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: "66%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    justifyContent: "flex-end",
+    marginLeft: "auto",
+  },
+});

@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../theme/ThemeContext";
+import { SPACING } from "../../theme/tokens";
+import { AppText } from "../AppText";
+import { IconButton, type IconAction } from "../controls/IconButton";
+
+function HeaderActions({ actions }: { actions: readonly IconAction[] }): ReactNode {
+  return (
+    <View style={styles.actions}>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
+interface TitleHeaderProps {
+  title: string;
+  overline?: string;
+  actions: readonly IconAction[];
+}
+
+/** The header of a tab. When the actions do not fit beside the title, they move above it. */
+export function TitleHeader({ title, overline, actions }: TitleHeaderProps): ReactNode {
+  return (
+    <View style={styles.titleHeader}>
+      <View style={styles.titles}>
+        {overline !== undefined && (
+          <AppText variant="detail" color="textMuted">
+            {overline}
+          </AppText>
+        )}
+        <ScreenTitle>{title}</ScreenTitle>
+      </View>
+      <HeaderActions actions={actions} />
+    </View>
+  );
+}
+
+export function ScreenTitle({ children }: { children: string }): ReactNode {
+  return (
+    <AppText role="heading" variant="title" style={styles.screenTitle}>
+      {children}
+    </AppText>
+  );
+}
+
+interface NavigationBarProps {
+  leadingAction: IconAction;
+  title?: string;
+  actions?: readonly IconAction[];
+  trailing?: ReactNode;
+}
+
+/** The header of a screen above the tabs. */
+export function NavigationBar({
+  leadingAction,
+  title,
+  actions = [],
+  trailing,
+}: NavigationBarProps): ReactNode {
+  const { isSimple } = useTheme();
+  return (
+    <View style={styles.navigationBar}>
+      <IconButton {...leadingAction} />
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="headline"
+          maxScale={1.3}
+          style={isSimple ? styles.wrappingBarTitle : styles.barTitle}
+        >
+          {title}
+        </AppText>
+      )}
+      {actions.length > 0 && <HeaderActions actions={actions} />}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleHeader: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    // "wrap-reverse" turns the cross axis around, so this aligns to the bottom.
+    alignItems: "flex-start",
+    paddingLeft: SPACING.lg + SPACING.xs,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flexShrink: 1, paddingBottom: SPACING.xs },
+  screenTitle: { flexShrink: 1 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    justifyContent: "flex-end",
+    marginLeft: "auto",
+  },
+  navigationBar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: SPACING.xs },
+  barTitle: { flex: 1 },
+  wrappingBarTitle: { flexShrink: 1, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,82 @@
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+interface Overlay {
+  key: number;
+  content: ReactNode;
+  close: () => void;
+}
+
+/** Shows `content` above the whole app, and returns the function that closes it. */
+type ShowOverlay = (content: ReactNode) => () => void;
+
+const ShowOverlayContext = createContext<ShowOverlay | undefined>(undefined);
+const CloseOverlayContext = createContext<(() => void) | undefined>(undefined);
+
+/**
+ * Overlays are ordinary views, not native modals: iOS refuses to present the camera or the share
+ * sheet while a native modal is still closing. They sit outside the navigator, so pass callbacks in.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [overlays, setOverlays] = useState<readonly Overlay[]>([]);
+  const lastKey = useRef(0);
+
+  const showOverlay = useCallback<ShowOverlay>((content) => {
+    lastKey.current += 1;
+    const key = lastKey.current;
+    const close = (): void => setOverlays((current) => current.filter((overlay) => overlay.key !== key));
+    Keyboard.dismiss();
+    setOverlays((current) => [...current, { key, content, close }]);
+    return close;
+  }, []);
+
+  return (
+    <ShowOverlayContext value={showOverlay}>
+      <Layer isCovered={overlays.length > 0}>{children}</Layer>
+      {overlays.map((overlay) => (
+        <Layer key={overlay.key} isCovered={overlay !== overlays.at(-1)}>
+          <CloseOverlayContext value={overlay.close}>{overlay.content}</CloseOverlayContext>
+        </Layer>
+      ))}
+    </ShowOverlayContext>
+  );
+}
+
+function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The calling component has one overlay at a time: it closes when the next one opens, and on unmount. */
+export function useOverlay(): ShowOverlay {
+  const showOverlay = use(ShowOverlayContext);
+  const closeCurrent = useRef<() => void>(undefined);
+  useEffect(() => () => closeCurrent.current?.(), []);
+  return useCallback(
+    (content) => {
+      if (!showOverlay) {
+        throw new Error("useOverlay was called outside an OverlayHost");
+      }
+      closeCurrent.current?.();
+      closeCurrent.current = showOverlay(content);
+      return closeCurrent.current;
+    },
+    [showOverlay],
+  );
+}
+
+export function useCloseOverlay(): () => void {
+  const close = use(CloseOverlayContext);
+  if (!close) {
+    throw new Error("useCloseOverlay was called outside the content of an overlay");
+  }
+  return close;
+}

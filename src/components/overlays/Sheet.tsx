@@ -1,0 +1,142 @@
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useI18n } from "../../i18n/I18nContext";
+import { getEntranceStyle } from "../../theme/motion";
+import { useTheme } from "../../theme/ThemeContext";
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../theme/tokens";
+import { AppText } from "../AppText";
+import { IconButton } from "../controls/IconButton";
+import { useAnnouncement } from "../feedback/useAnnouncement";
+import { useCloseOverlay } from "./OverlayHost";
+import { useBackButton } from "./useBackButton";
+
+interface SheetProps {
+  title: string;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set it when `children` is a list that scrolls itself. The sheet then takes the full height. */
+  isList?: boolean;
+  /** Clear it when the sheet's own buttons include a way out. */
+  hasCloseButton?: boolean;
+  /** Replaces closing as the effect of the close button, the backdrop and Android's back button. */
+  onRequestClose?: () => void;
+  children?: ReactNode;
+}
+
+/** The frame of every dialog, menu and picker. Show it with `useOverlay`. */
+export function Sheet({
+  title,
+  footer,
+  isList = false,
+  hasCloseButton = true,
+  onRequestClose,
+  children,
+}: SheetProps): ReactNode {
+  const theme = useTheme();
+  const { t } = useI18n();
+  const insets = useSafeAreaInsets();
+  const closeOverlay = useCloseOverlay();
+  const requestClose = onRequestClose ?? closeOverlay;
+  useBackButton(requestClose);
+  useAnnouncement(title);
+
+  const header = (
+    <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
+      <AppText
+        role="heading"
+        variant="headline"
+        maxScale={1.3}
+        style={theme.isSimple ? styles.wrappingTitle : styles.title}
+      >
+        {title}
+      </AppText>
+      {hasCloseButton && (
+        <View style={styles.closeButton}>
+          <IconButton icon="close" label={t("common.close")} onPress={requestClose} />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: theme.colors.scrim },
+          getEntranceStyle(theme, "fade"),
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={() => requestClose()} style={styles.fill} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={[
+          styles.sheet,
+          isList && styles.fill,
+          { paddingBottom: insets.bottom, backgroundColor: theme.colors.background },
+          theme.isHighContrast && { borderTopWidth: theme.borderWidth, borderColor: theme.colors.outline },
+          getEntranceStyle(theme, "rise"),
+        ]}
+      >
+        {hasCloseButton && header}
+        {isList ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {!hasCloseButton && header}
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  container: { flex: 1, justifyContent: "flex-end" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    alignItems: "center",
+    paddingTop: SPACING.xl,
+    paddingHorizontal: SPACING.xs,
+  },
+  headerWithButton: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SPACING.lg + SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1 },
+  wrappingTitle: { flexShrink: 1 },
+  closeButton: { marginLeft: "auto" },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

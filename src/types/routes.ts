@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  Tasks: undefined;
+  Shopping: undefined;
+  Receipts: undefined;
+  Spending: undefined;
+  Documents: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  FirstRun: undefined;
+  Recovery: undefined;
+
+  TaskEditor: { taskId?: string } | undefined;
+
+  ShoppingList: { listId: string };
+
+  ReceiptEditor: { receiptId?: string } | undefined;
+
+  DocumentEditor: { documentId?: string } | undefined;
+
+  Search: undefined;
+  RecentlyDeleted: undefined;
+
+  Settings: { section: "emergencyContact" } | undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends StackRoutes {}
+  }
+}
