@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo, type ReactNode } from "react";
+
+import { useAppSelector } from "../hooks/storeHooks";
+import { useTheme } from "../theme/ThemeContext";
+import type { StackRoutes } from "../types/routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator(): ReactNode {
+  const status = useAppSelector((state) => state.storage.status);
+  const { colors, isDark, motionDuration } = useTheme();
+  const navigationTheme = useMemo<NavigationTheme>(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: motionDuration === 0 ? "none" : "default" }}
+      >
+        {status === "ready" && (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ComponentType, ReactNode } from "react";
+
+import { useAppSelector } from "../hooks/storeHooks";
+import { HomeScreen } from "../screens/home/HomeScreen";
+import { selectMode } from "../store/core/selectors";
+import type { TabRoutes } from "../types/routes";
+import { TabBar } from "./TabBar";
+import { TABS_BY_MODE } from "./tabs";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+  Home: HomeScreen,
+};
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): ReactNode {
+  const mode = useAppSelector(selectMode);
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS_BY_MODE[mode].map((name) => {
+        const component = TAB_SCREENS[name];
+        return component && <Tab.Screen key={name} name={name} component={component} />;
+      })}
+    </Tab.Navigator>
+  );
+}

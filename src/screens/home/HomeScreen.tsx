@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+
+import { getGreetingPeriod } from "../../domain/greeting";
+import { capitalizeText } from "../../domain/text";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
+import { selectNow, selectToday } from "../../store/core/selectors";
+import { TabScreen } from "../shared/TabScreen";
+
+export function HomeScreen(): ReactNode {
+  const { t, formatDate } = useI18n();
+  const today = useAppSelector(selectToday);
+  const greetingPeriod = useAppSelector((state) => getGreetingPeriod(selectNow(state).local));
+
+  return (
+    <TabScreen
+      title={t(`home.greetings.${greetingPeriod}`)}
+      overline={capitalizeText(formatDate(today, "weekdayDayMonth"))}
+    >
+      {null}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { setImmediate } from "node:timers/promises";
+
+import { createAppStore, type AppStore } from "../src/store/createAppStore";
+import { startApp } from "../src/store/startApp";
+import type { FakeServices } from "./fakes/createFakeServices";
+
+const stopFunctions: (() => void)[] = [];
+
+afterEach(() => {
+  stopFunctions.splice(0).forEach((stop) => stop());
+});
+
+/** The fakes use no timers, so one turn of the event loop finishes all the work that they have started. */
+export async function flushPromises(): Promise<void> {
+  await setImmediate();
+}
+
+/** Starts the app without its screens, for tests that run in plain Node. */
+export async function startStore(services: FakeServices): Promise<AppStore> {
+  const store = createAppStore(services);
+  stopFunctions.push(store.dispatch(startApp()));
+  await flushPromises();
+  return store;
+}
