@@ -21,6 +21,7 @@ export interface DeviceSettings {
   cameraPermission: "granted" | "denied";
   galleryPermission: "granted" | "denied";
   authenticationResult: AuthenticationResult;
+  isScreenReaderEnabled: boolean;
   hasDialler: boolean;
   canSaveToDirectory: boolean;
   failsStorageReads: boolean;
@@ -44,6 +45,7 @@ const INITIAL_STATE: DeviceState = {
   cameraPermission: "granted",
   galleryPermission: "granted",
   authenticationResult: "succeeded",
+  isScreenReaderEnabled: false,
   hasDialler: true,
   canSaveToDirectory: true,
   failsStorageReads: false,

@@ -1,6 +1,6 @@
 import packageJson from "../../package.json";
-import type { DeviceLock, Services, Sharing, SystemLinks } from "../../src/services/services";
-import { getDeviceState, updateDeviceState } from "../deviceState";
+import type { DeviceLock, ScreenReader, Services, Sharing, SystemLinks } from "../../src/services/services";
+import { getDeviceState, subscribeToDeviceState, updateDeviceState } from "../deviceState";
 import { showSystemMessage } from "../ui/showSystemMessage";
 import { createDeviceLocale } from "./deviceLocale";
 import { downloadExportFile, files } from "./files";
@@ -37,6 +37,19 @@ const deviceLock: DeviceLock = {
   setAppSwitcherProtection: async (isEnabled) => updateDeviceState({ isAppSwitcherProtected: isEnabled }),
 };
 
+const screenReader: ScreenReader = {
+  subscribe(listener) {
+    let isEnabled = getDeviceState().isScreenReaderEnabled;
+    listener(isEnabled);
+    return subscribeToDeviceState(() => {
+      if (isEnabled !== getDeviceState().isScreenReaderEnabled) {
+        isEnabled = !isEnabled;
+        listener(isEnabled);
+      }
+    });
+  },
+};
+
 export const browserServices: Services = {
   notifier,
   storage,
@@ -52,6 +65,7 @@ export const browserServices: Services = {
   lifecycle,
   haptics: { playLightImpact: () => {} },
   deviceLock,
+  screenReader,
   appVersion: packageJson.version,
   getDeviceLocale: () => createDeviceLocale(navigator.languages),
   generateId: () => crypto.randomUUID(),
