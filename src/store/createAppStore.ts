@@ -4,6 +4,7 @@ import { DataRepository } from "../persistence/storage/DataRepository";
 import type { Services } from "../services/services";
 import { DataWriter } from "./core/DataWriter";
 import { addCoreListeners } from "./core/listeners";
+import { addLockListeners } from "./lock/listeners";
 import { createRootReducer, type RootState } from "./rootReducer";
 import type { AppDispatch, StoreDependencies } from "./storeTypes";
 
@@ -21,6 +22,7 @@ export function createAppStore(services: Services): AppStore {
     extra: dependencies,
   });
   addCoreListeners(startListening);
+  addLockListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(services),

@@ -7,12 +7,14 @@ import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceS
 import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
+import { reduceLock, type LockState } from "./lock/lockState";
 
 export interface RootState {
   data: AppData;
   storage: StorageState;
   device: DeviceState;
   notice: NoticeState;
+  lock: LockState;
 }
 
 // These are plain functions because Immer would walk a whole collection on every change to it.
@@ -28,5 +30,6 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     storage: reduceStorage,
     device: createDeviceReducer(services),
     notice: reduceNotice,
+    lock: reduceLock,
   });
 }

@@ -1,0 +1,38 @@
+import { enterForeground, leaveForeground } from "../core/deviceState";
+import type { StartListening } from "../storeTypes";
+import { endGracePeriod, setUnlocked, startGracePeriod } from "./lockState";
+import { selectAreDocumentsCovered, selectIsLockEnabled } from "./selectors";
+
+export function addLockListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: leaveForeground,
+    effect: (_action, { dispatch, extra }) => {
+      dispatch(startGracePeriod({ timestamp: extra.services.clock.getTimestamp() }));
+    },
+  });
+
+  startListening({
+    actionCreator: enterForeground,
+    effect: (_action, { dispatch, extra }) => {
+      dispatch(endGracePeriod({ timestamp: extra.services.clock.getTimestamp() }));
+    },
+  });
+
+  // A phone with no passcode has nothing to ask for, so it shows no cover.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectAreDocumentsCovered(state) && !selectAreDocumentsCovered(previousState),
+    effect: async (_action, { dispatch, extra }) => {
+      if (!(await extra.services.deviceLock.isAvailable())) {
+        dispatch(setUnlocked());
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsLockEnabled(state) !== selectIsLockEnabled(previousState),
+    effect: (_action, { getState, extra }) =>
+      extra.services.deviceLock.setAppSwitcherProtection(selectIsLockEnabled(getState())),
+  });
+}
