@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
 import { TabNavigator } from "./TabNavigator";
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactNode {
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

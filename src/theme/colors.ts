@@ -19,6 +19,20 @@ export type ColorName = keyof Colors;
 /** The colour roles that have a container colour on which they are readable. */
 export type Tone = "primary" | "accent" | "success" | "warning" | "error";
 
+/** In the order of `palette.colourThemes`, which `settings.colourTheme` indexes. */
+export const COLOUR_THEME_NAMES = [
+  "sky",
+  "teal",
+  "sage",
+  "olive",
+  "honey",
+  "clay",
+  "rose",
+  "plum",
+  "lavender",
+  "slate",
+] as const;
+
 const INVERSE_SCHEMES: Record<ColorScheme, ColorScheme> = {
   light: "dark",
   dark: "light",

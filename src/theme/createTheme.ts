@@ -1,8 +1,7 @@
-import type { Settings } from "../domain/settings";
+import type { Mode, Settings } from "../domain/settings";
 import { getColors, type Colors, type ColorScheme } from "./colors";
 import { MAX_CONTENT_WIDTH, MAX_TEXT_SCALE } from "./tokens";
 
-const SIMPLE_MIN_TEXT_SCALE = 1.3;
 const STACKED_LAYOUT_WIDTH = 280;
 
 export type AppearanceSettings = Pick<
@@ -35,13 +34,21 @@ export interface Theme {
   motionDuration: number;
 }
 
+export function getMinTextScale(mode: Mode): Settings["textScale"] {
+  return mode === "simple" ? 1.3 : 1;
+}
+
+/** Simple mode raises the text scale without overwriting the stored one. */
+export function getAppTextScale({ mode, textScale }: AppearanceSettings): Settings["textScale"] {
+  return textScale > getMinTextScale(mode) ? textScale : getMinTextScale(mode);
+}
+
 export function createTheme(settings: AppearanceSettings, system: SystemAppearance): Theme {
   const isSimple = settings.mode === "simple";
   const isDark = settings.theme === "system" ? system.isDark : settings.theme === "dark";
   const isHighContrast = isSimple || settings.highContrast;
   const scheme: ColorScheme = `${isDark ? "dark" : "light"}${isHighContrast ? "HighContrast" : ""}`;
-  const appTextScale = Math.max(settings.textScale, isSimple ? SIMPLE_MIN_TEXT_SCALE : 1);
-  const textScale = Math.min(appTextScale * system.fontScale, MAX_TEXT_SCALE);
+  const textScale = Math.min(getAppTextScale(settings) * system.fontScale, MAX_TEXT_SCALE);
   const contentWidth = Math.min(system.windowWidth, MAX_CONTENT_WIDTH);
   return {
     scheme,

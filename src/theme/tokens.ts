@@ -18,6 +18,7 @@ export const TYPE_SCALE = {
   title: { fontFamily: FONTS.serif, fontSize: 30, lineHeight: 38 },
   headline: { fontFamily: FONTS.serif, fontSize: 22, lineHeight: 28 },
   cardTitle: { fontFamily: FONTS.serif, fontSize: 18, lineHeight: 24 },
+  callToAction: { fontFamily: FONTS.semiBold, fontSize: 20, lineHeight: 26 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   detail: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },

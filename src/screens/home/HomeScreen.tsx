@@ -4,11 +4,13 @@ import { getGreetingPeriod } from "../../domain/greeting";
 import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectNow, selectToday } from "../../store/core/selectors";
+import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { TabScreen } from "../shared/TabScreen";
+import { EmergencyCallButton } from "./EmergencyCallButton";
 
 export function HomeScreen(): ReactNode {
   const { t, formatDate } = useI18n();
+  const mode = useAppSelector(selectMode);
   const today = useAppSelector(selectToday);
   const greetingPeriod = useAppSelector((state) => getGreetingPeriod(selectNow(state).local));
 
@@ -17,7 +19,7 @@ export function HomeScreen(): ReactNode {
       title={t(`home.greetings.${greetingPeriod}`)}
       overline={capitalizeText(formatDate(today, "weekdayDayMonth"))}
     >
-      {null}
+      {mode === "simple" && <EmergencyCallButton />}
     </TabScreen>
   );
 }

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import type { IconAction } from "../../components/controls/IconButton";
 import { TitleHeader } from "../../components/layout/Headers";
+import { useI18n } from "../../i18n/I18nContext";
 import { Screen, type ScreenProps } from "./Screen";
 
 interface TabScreenProps extends Omit<ScreenProps, "header" | "hasTabBar"> {
@@ -13,7 +15,14 @@ interface TabScreenProps extends Omit<ScreenProps, "header" | "hasTabBar"> {
 
 /** A screen of the tab bar. Its header leads to search and to Settings. */
 export function TabScreen({ title, overline, headerAction, ...screenProps }: TabScreenProps): ReactNode {
-  const actions = headerAction ? [headerAction] : [];
+  const navigation = useNavigation();
+  const { t } = useI18n();
+  const settingsAction: IconAction = {
+    icon: "settings-outline",
+    label: t("common.settings"),
+    onPress: () => navigation.navigate("Settings"),
+  };
+  const actions = headerAction ? [headerAction, settingsAction] : [settingsAction];
   return (
     <Screen
       {...screenProps}

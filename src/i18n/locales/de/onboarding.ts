@@ -1,4 +1,24 @@
 import type { Translation } from "../../translationTypes";
 import type { onboarding as english } from "../en/onboarding";
 
-export const onboarding: Translation<typeof english> = {};
+export const onboarding: Translation<typeof english> = {
+  step: "Schritt %{current} von %{total}",
+  language: {
+    title: "Willkommen bei Nidelo",
+    message: "Ein ruhiger Ort für Aufgaben, Einkäufe, Belege und Dokumente.",
+  },
+  mode: {
+    title: "Wobei können wir dir helfen?",
+    message: "Du kannst das jederzeit ändern. Dabei geht nichts verloren.",
+  },
+  currency: {
+    title: "Womit bezahlst du meistens?",
+    message: "Jeder Beleg kann trotzdem eine eigene Währung haben.",
+  },
+  contact: {
+    title: "Wen möchtest du im Notfall anrufen?",
+    message: "Diese Person bekommt eine große Anruftaste auf deiner Startseite. Das geht auch später.",
+  },
+  privacy: "Kein Konto. Alles bleibt auf diesem Handy.",
+  finish: "Los geht’s",
+};

@@ -1,4 +1,24 @@
 import type { Translation } from "../../translationTypes";
 import type { onboarding as english } from "../en/onboarding";
 
-export const onboarding: Translation<typeof english> = {};
+export const onboarding: Translation<typeof english> = {
+  step: "Stap %{current} van %{total}",
+  language: {
+    title: "Welkom bij Nidelo",
+    message: "Eén rustige plek voor taken, boodschappen, bonnen en documenten.",
+  },
+  mode: {
+    title: "Waar kunnen we je mee helpen?",
+    message: "Je kunt dit altijd wijzigen. Er gaat dan niets verloren.",
+  },
+  currency: {
+    title: "Welke valuta gebruik je?",
+    message: "Elke bon kan toch een eigen valuta hebben.",
+  },
+  contact: {
+    title: "Wie wil je bellen in nood?",
+    message: "Deze persoon krijgt een grote belknop op je startscherm. Dit kan ook later.",
+  },
+  privacy: "Geen account. Alles blijft op deze telefoon.",
+  finish: "Aan de slag",
+};

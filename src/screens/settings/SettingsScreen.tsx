@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+
+import { RowCard } from "../../components/layout/Card";
+import { ScreenTitle } from "../../components/layout/Headers";
+import { Section } from "../../components/layout/SectionLabel";
+import { SwitchRow } from "../../components/lists/Row";
+import { ChoiceRow } from "../../components/overlays/ChoiceSheet";
+import { useSettings } from "../../hooks/useSettings";
+import { useI18n } from "../../i18n/I18nContext";
+import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
+import type { StackScreenProps } from "../../types/routes";
+import { StackScreen } from "../shared/StackScreen";
+import { AboutSection } from "./AboutSection";
+import { EmergencyContactRow } from "./EmergencyContactRow";
+import { LookSection } from "./LookSection";
+import { getModeOptions } from "./modeOptions";
+
+export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNode {
+  const { t } = useI18n();
+  const [settings, changeSettings] = useSettings();
+
+  return (
+    <StackScreen>
+      <ScreenTitle>{t("common.settings")}</ScreenTitle>
+      <Section title={t("settings.sections.general")}>
+        <RowCard>
+          <ChoiceRow
+            icon="apps-outline"
+            label={t("settings.mode")}
+            options={getModeOptions(t)}
+            value={settings.mode}
+            onChange={(mode) => changeSettings({ mode })}
+          />
+          <ChoiceRow
+            icon="language-outline"
+            label={t("settings.language")}
+            options={LANGUAGE_OPTIONS}
+            value={settings.language}
+            onChange={(language) => changeSettings({ language })}
+          />
+          <EmergencyContactRow isInitiallyOpen={route.params?.section === "emergencyContact"} />
+        </RowCard>
+      </Section>
+      <LookSection />
+      <Section title={t("settings.sections.data")}>
+        <RowCard>
+          <SwitchRow
+            icon="help-circle-outline"
+            label={t("settings.confirmDelete")}
+            isOn={settings.confirmDelete}
+            onChange={(confirmDelete) => changeSettings({ confirmDelete })}
+          />
+        </RowCard>
+      </Section>
+      <AboutSection />
+    </StackScreen>
+  );
+}
