@@ -7,6 +7,7 @@ import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceS
 import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
+import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
 
 export interface RootState {
@@ -18,7 +19,7 @@ export interface RootState {
 }
 
 // These are plain functions because Immer would walk a whole collection on every change to it.
-const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [reduceCoreData];
+const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [reduceCoreData, reduceReceipts];
 
 export function createRootReducer(services: Services): Reducer<RootState> {
   const { languageCodes, currencyCode } = services.getDeviceLocale();
