@@ -1,0 +1,4 @@
+export interface Money {
+  amountMinor: number;
+  currency: string;
+}
