@@ -9,17 +9,24 @@ import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
 import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
+import { reduceDoseQuestion, type DoseQuestion } from "./tasks/doseQuestionState";
+import { reduceTasks } from "./tasks/reduceTasks";
 
 export interface RootState {
   data: AppData;
   storage: StorageState;
   device: DeviceState;
   notice: NoticeState;
+  doseQuestion: DoseQuestion | null;
   lock: LockState;
 }
 
 // These are plain functions because Immer would walk a whole collection on every change to it.
-const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [reduceCoreData, reduceReceipts];
+const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [
+  reduceCoreData,
+  reduceTasks,
+  reduceReceipts,
+];
 
 export function createRootReducer(services: Services): Reducer<RootState> {
   const { languageCodes, currencyCode } = services.getDeviceLocale();
@@ -31,6 +38,7 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     storage: reduceStorage,
     device: createDeviceReducer(services),
     notice: reduceNotice,
+    doseQuestion: reduceDoseQuestion,
     lock: reduceLock,
   });
 }

@@ -1,0 +1,27 @@
+import { getDate, type LocalDateTime } from "../dates";
+import { getLastDueAtBefore, getNextDueAtFrom } from "./repeat";
+import { getEffectiveDueAt, type Task } from "./task";
+
+/** Which dose a press of Done stands for. The user must confirm every kind but "certain". */
+export type DoseResolution =
+  | { kind: "certain"; dueAt: LocalDateTime }
+  | { kind: "laterDay"; dueAt: LocalDateTime }
+  | { kind: "earlierOrToday"; earlierDueAt: LocalDateTime; todayDueAt: LocalDateTime };
+
+/** `dueAt` is the occurrence that the pressed row or notification names. */
+export function resolveDose(task: Task, dueAt: LocalDateTime, now: LocalDateTime): DoseResolution {
+  const today = getDate(now);
+  const date = getDate(dueAt === task.dueAt ? getEffectiveDueAt(task) : dueAt);
+  if (date >= today) {
+    return { kind: date > today ? "laterDay" : "certain", dueAt };
+  }
+  const earlierDueAt = getLastDueAtBefore(task, today);
+  const nextDueAt = getNextDueAtFrom(task, today);
+  if (!nextDueAt || getDate(nextDueAt) > today) {
+    return { kind: "certain", dueAt: earlierDueAt };
+  }
+  // Completing advances past a dose that is already due, so that dose is the one to record.
+  return task.allDay || nextDueAt <= now
+    ? { kind: "certain", dueAt: nextDueAt }
+    : { kind: "earlierOrToday", earlierDueAt, todayDueAt: nextDueAt };
+}
