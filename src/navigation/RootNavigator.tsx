@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
+import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: motionDuration === 0 ? "none" : "default" }}
       >
+        {status === "firstRun" && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -4,6 +4,7 @@ import { RowCard } from "../../components/layout/Card";
 import { ScreenTitle } from "../../components/layout/Headers";
 import { Section } from "../../components/layout/SectionLabel";
 import { SwitchRow } from "../../components/lists/Row";
+import { CurrencyRow } from "../../components/money/CurrencySheet";
 import { ChoiceRow } from "../../components/overlays/ChoiceSheet";
 import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
@@ -38,6 +39,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
             value={settings.language}
             onChange={(language) => changeSettings({ language })}
           />
+          <CurrencyRow value={settings.currency} onChange={(currency) => changeSettings({ currency })} />
           <EmergencyContactRow isInitiallyOpen={route.params?.section === "emergencyContact"} />
         </RowCard>
       </Section>

@@ -1,0 +1,32 @@
+import type { Scene, SceneContext } from "../support/scene";
+
+async function openModeStep({ page, t, mode }: SceneContext): Promise<void> {
+  await page.getByRole("button", { name: t("common.continue") }).click();
+  await page.getByRole("radio", { name: t(`settings.modes.${mode}.description`) }).click();
+}
+
+async function openCurrencyStep(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await openModeStep(context);
+  await page.getByRole("button", { name: t("common.continue") }).click();
+  await page.getByRole("searchbox").waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: "language", data: "none" },
+  { name: "mode", data: "none", modes: ["everyday", "simple"], open: openModeStep },
+  { name: "currency", data: "none", modes: ["everyday", "simple"], open: openCurrencyStep },
+  {
+    name: "contact",
+    data: "none",
+    modes: ["simple"],
+    async open(context) {
+      const { page, t } = context;
+      await openCurrencyStep(context);
+      await page.getByRole("button", { name: t("common.continue") }).click();
+      await page.getByLabel(t("settings.contact.name"), { exact: true }).fill("My neighbour");
+      await page.getByRole("button", { name: t("onboarding.finish") }).click();
+      await page.getByText(t("settings.contact.phoneMissing")).waitFor();
+    },
+  },
+];
