@@ -17,6 +17,7 @@ interface IconButtonProps extends IconAction {
   /** Needed where `label` alone is ambiguous, as in a list. It must contain `label`. */
   accessibleName?: string;
   color?: ColorName;
+  size?: number;
 }
 
 /** Simple mode has no unlabelled icon, so there `label` is shown too. */
@@ -26,6 +27,7 @@ export function IconButton({
   onPress,
   accessibleName = label,
   color,
+  size = 24,
 }: IconButtonProps): ReactNode {
   const { isSimple } = useTheme();
   return (
@@ -35,7 +37,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, isSimple && styles.labelled]}
     >
-      <Icon name={icon} size={isSimple ? 20 : 24} color={color} />
+      <Icon name={icon} size={isSimple ? 20 : size} color={color} />
       {isSimple && (
         <AppText variant="bodyStrong" color={color} maxScale={1.4} style={styles.label}>
           {label}

@@ -8,13 +8,20 @@ import type { UserAction } from "./Button";
 import { Touchable } from "./Touchable";
 
 interface InlineButtonProps extends UserAction {
+  /** Needed where `label` alone is ambiguous, as in a list. It must contain `label`. */
+  accessibleName?: string;
   color?: ColorName;
 }
 
 /** A compact text button inside a banner, a snackbar or a section label. */
-export function InlineButton({ label, onPress, color = "primary" }: InlineButtonProps): ReactNode {
+export function InlineButton({
+  label,
+  onPress,
+  accessibleName = label,
+  color = "primary",
+}: InlineButtonProps): ReactNode {
   return (
-    <Touchable role="button" aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable role="button" aria-label={accessibleName} onPress={onPress} style={styles.button}>
       <AppText variant="detailStrong" color={color} style={styles.label}>
         {label}
       </AppText>

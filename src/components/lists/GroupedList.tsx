@@ -17,7 +17,10 @@ export interface ListSection<Item> {
 /** A section stands for its own header, so that no object is allocated per item. */
 export type ListEntry<Item> = Item | ListSection<Item>;
 
-interface GroupedListProps<Item> extends Pick<FlashListProps<Item>, "maintainVisibleContentPosition"> {
+interface GroupedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "maintainVisibleContentPosition" | "keyboardDismissMode" | "onLoad" | "onScroll"
+> {
   /** Memoise it. A section with no items is left out. */
   sections: readonly ListSection<Item>[];
   /** Return a memoised row: this runs for every mounted row whenever `sections` changes. */
@@ -56,6 +59,7 @@ export function GroupedList<Item extends { id: string }>({
   hasSeparateCards = false,
   maintainVisibleContentPosition = SCROLL_ANCHOR_DISABLED,
   ref,
+  ...listProps
 }: GroupedListProps<Item>): ReactNode {
   const { colors, borderWidth } = useTheme();
   const entries = useMemo(
@@ -115,6 +119,7 @@ export function GroupedList<Item extends { id: string }>({
       maintainVisibleContentPosition={maintainVisibleContentPosition}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      {...listProps}
       contentContainerStyle={styles.content}
     />
   );
