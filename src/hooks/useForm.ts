@@ -10,8 +10,10 @@ type TextFieldName<Draft> = {
   [Field in keyof Draft]: Draft[Field] extends string ? Field : never;
 }[keyof Draft];
 
-interface FormOptions<Draft, Value> {
+export interface FormOptions<Draft, Value> {
   createDraft: () => Draft;
+  /** An interrupted draft to continue with. `isDirty` still compares with `createDraft`. */
+  resumedDraft?: Draft;
   parseDraft: (draft: Draft) => ParseResult<Draft, Value>;
   /** Resolves to whether the value was stored. */
   save: (value: Value) => Promise<boolean>;
@@ -44,25 +46,31 @@ export function hasErrors<Draft>(errors: FieldErrors<Draft>): boolean {
 /** Holds the draft of an editor or a sheet. `Draft` must be serialisable as JSON. */
 export function useForm<Draft extends object, Value>({
   createDraft,
+  resumedDraft,
   parseDraft,
   save,
 }: FormOptions<Draft, Value>): Form<Draft> {
   const [initialDraft] = useState(createDraft);
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(resumedDraft ?? initialDraft);
+  // `submit` can follow an asynchronous `updateDraft` before the next render.
+  const latestDraft = useRef(draft);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isSaveStarted = useRef(false);
   const inputByField = useRef(new Map<keyof Draft, TextInput | null>());
 
   const currentResult = wasSubmitted ? parseDraft(draft) : undefined;
   const errors: FieldErrors<Draft> = currentResult && "errors" in currentResult ? currentResult.errors : {};
-  const updateDraft = (changes: Partial<Draft>): void => setDraft((current) => ({ ...current, ...changes }));
+  const updateDraft = (changes: Partial<Draft>): void => {
+    latestDraft.current = { ...latestDraft.current, ...changes };
+    setDraft(latestDraft.current);
+  };
   const focusField = (field: keyof Draft): void => inputByField.current.get(field)?.focus();
 
   const submit = async (): Promise<boolean> => {
     if (isSaveStarted.current) {
       return false;
     }
-    const result = parseDraft(draft);
+    const result = parseDraft(latestDraft.current);
     if ("errors" in result) {
       setWasSubmitted(true);
       const fields = Object.keys(result.errors) as (keyof Draft)[];

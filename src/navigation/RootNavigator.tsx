@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
+import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactNode {
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         )}

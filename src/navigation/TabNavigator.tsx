@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
 import { HomeScreen } from "../screens/home/HomeScreen";
+import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
 import { selectMode } from "../store/core/selectors";
 import type { TabRoutes } from "../types/routes";
 import { TabBar } from "./TabBar";
@@ -20,6 +21,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   const mode = useAppSelector(selectMode);
+  useCameraDraftRecovery();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS_BY_MODE[mode].map((name) => {

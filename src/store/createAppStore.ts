@@ -5,6 +5,7 @@ import type { Services } from "../services/services";
 import { DataWriter } from "./core/DataWriter";
 import { addCoreListeners } from "./core/listeners";
 import { addLockListeners } from "./lock/listeners";
+import { addPhotoListeners } from "./photos/listeners";
 import { createRootReducer, type RootState } from "./rootReducer";
 import type { AppDispatch, StoreDependencies } from "./storeTypes";
 
@@ -23,6 +24,7 @@ export function createAppStore(services: Services): AppStore {
   });
   addCoreListeners(startListening);
   addLockListeners(startListening);
+  addPhotoListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(services),

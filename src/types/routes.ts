@@ -22,6 +22,7 @@ export type StackRoutes = {
   ReceiptEditor: { receiptId?: string } | undefined;
 
   DocumentEditor: { documentId?: string } | undefined;
+  PhotoViewer: { path: string; title: string; isDocument: boolean };
 
   Search: undefined;
   RecentlyDeleted: undefined;

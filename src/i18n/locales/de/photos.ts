@@ -1,4 +1,27 @@
 import type { Translation } from "../../translationTypes";
 import type { photos as english } from "../en/photos";
 
-export const photos: Translation<typeof english> = {};
+export const photos: Translation<typeof english> = {
+  photo: "Foto",
+  take: "Foto aufnehmen",
+  choose: "Foto auswählen",
+  view: "Foto ansehen",
+  replace: "Ersetzen",
+  replaceTitle: "Foto ersetzen",
+  remove: "Entfernen",
+  adding: "Foto wird hinzugefügt …",
+  missing: "Dieses Foto fehlt",
+  missingMessage: "Es ist nicht mehr auf diesem Telefon. Geh zurück, um ein neues hinzuzufügen.",
+  shareFailed: "Das Foto ließ sich nicht teilen. Versuch es noch einmal.",
+  openSettings: "Einstellungen öffnen",
+  failures: {
+    cameraDenied:
+      "Nidelo darf die Kamera nicht nutzen. Du kannst das in den Einstellungen des Telefons erlauben oder ein Foto auswählen.",
+    galleryDenied:
+      "Nidelo darf deine Fotos nicht öffnen. Du kannst das in den Einstellungen des Telefons erlauben.",
+    cameraFailed: "Die Kamera hat gerade nicht funktioniert. Versuch es noch einmal oder wähle ein Foto aus.",
+    galleryFailed: "Das Foto ließ sich nicht öffnen. Versuch es noch einmal oder nimm ein neues auf.",
+    importFailed:
+      "Das Foto ließ sich nicht hinzufügen. Prüfe, ob dein Telefon freien Speicher hat, oder nimm ein anderes.",
+  },
+};

@@ -1,4 +1,27 @@
 import type { Translation } from "../../translationTypes";
 import type { photos as english } from "../en/photos";
 
-export const photos: Translation<typeof english> = {};
+export const photos: Translation<typeof english> = {
+  photo: "Foto",
+  take: "Foto maken",
+  choose: "Foto kiezen",
+  view: "Foto bekijken",
+  replace: "Vervangen",
+  replaceTitle: "Foto vervangen",
+  remove: "Weghalen",
+  adding: "Foto toevoegen…",
+  missing: "Deze foto ontbreekt",
+  missingMessage: "Hij staat niet meer op deze telefoon. Ga terug om een nieuwe toe te voegen.",
+  shareFailed: "De foto kon niet worden gedeeld. Probeer het opnieuw.",
+  openSettings: "Instellingen openen",
+  failures: {
+    cameraDenied:
+      "Nidelo mag de camera niet gebruiken. Sta dit toe in de instellingen van je telefoon, of kies een foto.",
+    galleryDenied:
+      "Nidelo mag je foto’s niet openen. Je kunt dit toestaan in de instellingen van je telefoon.",
+    cameraFailed: "De camera werkte even niet. Probeer het opnieuw of kies een foto.",
+    galleryFailed: "Die foto ging niet open. Probeer het opnieuw of maak een foto.",
+    importFailed:
+      "Die foto kon niet worden toegevoegd. Kijk of je telefoon nog ruimte heeft, of probeer een andere.",
+  },
+};
