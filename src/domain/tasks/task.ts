@@ -1,6 +1,13 @@
 import { z } from "zod";
 
-import { instantSchema, localDateSchema, localDateTimeSchema, type LocalDateTime } from "../dates";
+import {
+  instantSchema,
+  localDateSchema,
+  localDateTimeSchema,
+  MINUTE_MS,
+  type Instant,
+  type LocalDateTime,
+} from "../dates";
 import { amountMinorSchema, currencySchema, idSchema } from "../fields";
 
 export const MAX_TASK_TITLE_LENGTH = 120;
@@ -17,6 +24,7 @@ export const TASK_CATEGORIES = [
 export const REPEATS = ["none", "daily", "weekly", "monthly", "yearly"] as const;
 /** One hour, one day, three days and one week. */
 export const EARLY_REMINDER_MINUTES = [60, 1440, 4320, 10080] as const;
+const SNOOZE_MS = 15 * MINUTE_MS;
 
 export const taskSchema = z.object({
   id: idSchema,
@@ -65,4 +73,8 @@ export type Completion = z.infer<typeof completionSchema>;
 /** Returns when the open occurrence is shown and reminded. */
 export function getEffectiveDueAt(task: Task): LocalDateTime {
   return task.movedTo ?? task.dueAt;
+}
+
+export function getSnoozeEnd(pressedAt: Instant): Instant {
+  return new Date(Date.parse(pressedAt) + SNOOZE_MS).toISOString();
 }

@@ -18,9 +18,12 @@ import { askDoseQuestion, dismissDoseQuestion, type DoseQuestion } from "./doseQ
  * Done, from a row or a notification. It does nothing when the occurrence is no longer open, and asks first
  * when it is unclear which dose of a medicine was taken. Resolves to whether a completion was stored.
  */
-export function completeTask(occurrence: OccurrenceReference): AppThunk<Promise<boolean>> {
+export function completeTask(
+  occurrence: OccurrenceReference,
+  pressedAt?: ZonedTime,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    const now = readClock(services.clock);
+    const now = pressedAt ?? readClock(services.clock);
     const task = findTaskWithOpenOccurrence(getState().data, occurrence);
     if (task?.category !== "medicine") {
       return dispatch(commitCompletion(occurrence, now));

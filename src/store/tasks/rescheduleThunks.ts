@@ -1,31 +1,30 @@
-import { addDays, getDate, getTime, MINUTE_MS } from "../../domain/dates";
+import { addDays, getDate, getTime } from "../../domain/dates";
 import { findTaskWithOpenOccurrence, type OccurrenceReference } from "../../domain/tasks/completion";
 import { getDueAtAfterSkip } from "../../domain/tasks/reschedule";
-import type { Task } from "../../domain/tasks/task";
-import { toZonedTime } from "../../domain/timeZones";
+import { getSnoozeEnd, type Task } from "../../domain/tasks/task";
+import { toLocalDateTime, type ZonedTime } from "../../domain/timeZones";
 import { readClock } from "../core/deviceState";
 import { selectI18n } from "../core/selectors";
 import { commitWithUndo } from "../core/thunks";
 import type { AppThunk } from "../storeTypes";
 import { recordMove, recordSkip, recordSnooze } from "./actions";
 
-const SNOOZE_MS = 15 * MINUTE_MS;
-
 /** Does nothing when the occurrence is no longer open. Resolves to whether the snooze was stored. */
-export function snoozeTask(occurrence: OccurrenceReference): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { services: { clock } }) => {
+export function snoozeTask(
+  occurrence: OccurrenceReference,
+  pressedAt?: ZonedTime,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services }) => {
     const task = findTaskWithOpenOccurrence(getState().data, occurrence);
     if (!task) {
       return false;
     }
     const { t, formatTime } = selectI18n(getState());
-    const end = toZonedTime(clock.getTimestamp() + SNOOZE_MS, clock.getTimeZone());
-    const message = t("tasks.notices.snoozed", { title: task.title, time: formatTime(getTime(end.local)) });
-    const action = recordSnooze({
-      ...occurrence,
-      snoozedUntil: end.instant,
-      updatedAt: readClock(clock).instant,
-    });
+    const now = pressedAt ?? readClock(services.clock);
+    const snoozedUntil = getSnoozeEnd(now.instant);
+    const time = formatTime(getTime(toLocalDateTime(Date.parse(snoozedUntil), now.timeZone)));
+    const message = t("tasks.notices.snoozed", { title: task.title, time });
+    const action = recordSnooze({ ...occurrence, snoozedUntil, updatedAt: now.instant });
     return dispatch(commitWithUndo(action, { message }));
   };
 }
