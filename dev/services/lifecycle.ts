@@ -14,4 +14,6 @@ export const lifecycle: AppLifecycle = {
     return () => listeners.delete(listener);
   },
   hideSplashScreen: () => document.getElementById("splash")?.remove(),
+  // Safari has no `requestIdleCallback`.
+  waitUntilIdle: () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
 };

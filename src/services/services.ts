@@ -26,6 +26,8 @@ export interface AppLifecycle {
   /** Returns the unsubscribe function. */
   subscribe(listener: (status: AppStatus) => void): () => void;
   hideSplashScreen(): void;
+  /** Resolves once the renders and the input that are waiting have been handled. */
+  waitUntilIdle(): Promise<void>;
 }
 
 /** Both methods resolve whether or not the user went on to share. */

@@ -19,6 +19,10 @@ export class FakeLifecycle implements AppLifecycle {
     this.isSplashScreenVisible = false;
   }
 
+  waitUntilIdle(): Promise<void> {
+    return this.faults.runUncounted(() => undefined);
+  }
+
   emit(status: AppStatus): void {
     if (!this.faults.isStopped) {
       this.listeners.forEach((listener) => listener(status));

@@ -38,6 +38,7 @@ const lifecycle: AppLifecycle = {
     return () => subscription.remove();
   },
   hideSplashScreen: () => SplashScreen.hide(),
+  waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
 };
 
 const screenReader: ScreenReader = {
