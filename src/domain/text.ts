@@ -10,7 +10,12 @@ export function compareText(first: string, second: string): number {
 
 /** Removes case, accents and extra white space, so that "Straßencafé" matches "STRASSENCAFE". */
 export function normalizeForSearch(text: string): string {
-  return deburr(text.toLowerCase().normalize("NFD")).replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim();
+  return collapseWhitespace(deburr(text.toLowerCase().normalize("NFD")).replace(/[‘’]/g, "'"));
+}
+
+/** Trims `text`, and replaces each run of white space with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
 }
 
 /** Month and weekday names are lower case in most languages, and a heading starts with a capital. */

@@ -6,6 +6,7 @@ import { useAppSelector } from "../hooks/storeHooks";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
 import { TabNavigator } from "./TabNavigator";
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         )}

@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from "react";
 import { useAppSelector } from "../hooks/storeHooks";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
+import { ShoppingScreen } from "../screens/shopping/ShoppingScreen";
 import { selectMode } from "../store/core/selectors";
 import type { TabRoutes } from "../types/routes";
 import { TabBar } from "./TabBar";
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Home: HomeScreen,
+  Shopping: ShoppingScreen,
 };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {

@@ -11,6 +11,7 @@ import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
 import { reduceDoseQuestion, type DoseQuestion } from "./tasks/doseQuestionState";
 import { reduceTasks } from "./tasks/reduceTasks";
+import { reduceShopping } from "./shopping/reduceShopping";
 
 export interface RootState {
   data: AppData;
@@ -25,6 +26,7 @@ export interface RootState {
 const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [
   reduceCoreData,
   reduceTasks,
+  reduceShopping,
   reduceReceipts,
 ];
 

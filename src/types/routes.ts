@@ -17,7 +17,8 @@ export type StackRoutes = {
 
   TaskEditor: { taskId?: string } | undefined;
 
-  ShoppingList: { listId: string };
+  /** `itemId` is scrolled into view, and `isNew` focuses the add bar. */
+  ShoppingList: { listId: string; itemId?: string; isNew?: boolean };
 
   ReceiptEditor: { receiptId?: string } | undefined;
 

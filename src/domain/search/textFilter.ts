@@ -1,30 +1,27 @@
+import { memoizeByRecord } from "../memoizeByRecord";
 import { normalizeForSearch } from "../text";
 
 /** Returns the entries of `records` that contain `query` in one of their texts. A blank `query` matches all. */
-export type TextFilter<Entry> = (records: readonly Entry[], query: string) => readonly Entry[];
+export type TextFilter<Entry> = <Match extends Entry>(
+  records: readonly Match[],
+  query: string,
+) => readonly Match[];
 
-/** Records are immutable, so the texts of each are normalised once and cached for its lifetime. */
+/** The texts of each record are normalised once, so a query costs one substring test per record. */
 export function createTextFilter<Entry extends object>(
   getTexts: (record: Entry) => (string | undefined)[],
 ): TextFilter<Entry> {
-  const searchTextByRecord = new WeakMap<Entry, string>();
-
-  const cacheSearchText = (record: Entry): string => {
-    // A normalised query has no line break, so it never matches across two texts.
-    const searchText = getTexts(record)
+  // A normalised query has no line break, so it never matches across two texts.
+  const getSearchText = memoizeByRecord((record: Entry) =>
+    getTexts(record)
       .map((text) => (text ? normalizeForSearch(text) : ""))
-      .join("\n");
-    searchTextByRecord.set(record, searchText);
-    return searchText;
-  };
+      .join("\n"),
+  );
 
   return (records, query) => {
     const normalizedQuery = normalizeForSearch(query);
-    if (normalizedQuery === "") {
-      return records;
-    }
-    return records.filter((record) =>
-      (searchTextByRecord.get(record) ?? cacheSearchText(record)).includes(normalizedQuery),
-    );
+    return normalizedQuery === ""
+      ? records
+      : records.filter((record) => getSearchText(record).includes(normalizedQuery));
   };
 }

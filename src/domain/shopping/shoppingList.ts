@@ -2,9 +2,12 @@ import { z } from "zod";
 
 import { instantSchema } from "../dates";
 import { idSchema } from "../fields";
+import { collapseWhitespace } from "../text";
 
 export const MAX_LIST_NAME_LENGTH = 60;
 export const MAX_ITEM_NAME_LENGTH = 80;
+/** Applies to typed input only: a stored or restored unit may be longer. */
+export const MAX_UNIT_LENGTH = 20;
 
 export const shoppingListSchema = z.object({
   id: idSchema,
@@ -34,3 +37,20 @@ export const itemHistoryEntrySchema = z.object({
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 export type ItemHistoryEntry = z.infer<typeof itemHistoryEntrySchema>;
+
+/** An item as it was typed or pasted. `quantity` is absent when the text had none. */
+export type ItemInput = Pick<ShoppingItem, "name" | "unit" | "checked"> & { quantity?: number };
+
+export interface ListProgress {
+  checkedCount: number;
+  itemCount: number;
+}
+
+/** Equal for names that differ only in case and spacing. Accents count: "pâte" is not "pâté". */
+export function getNameKey(name: string): string {
+  return collapseWhitespace(name).normalize("NFC").toLowerCase();
+}
+
+export function getNextSortOrder(sortedRecords: readonly { sortOrder: number }[]): number {
+  return (sortedRecords.at(-1)?.sortOrder ?? -1) + 1;
+}

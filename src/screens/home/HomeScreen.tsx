@@ -6,6 +6,7 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { TabScreen } from "../shared/TabScreen";
+import { ShoppingCard } from "../shopping/ShoppingCard";
 import { EmergencyCallButton } from "./EmergencyCallButton";
 
 export function HomeScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
       overline={capitalizeText(formatDate(today, "weekdayDayMonth"))}
     >
       {mode === "simple" && <EmergencyCallButton />}
+      <ShoppingCard />
     </TabScreen>
   );
 }
