@@ -1,8 +1,11 @@
 import type { Scene, SceneContext } from "../support/scene";
 
-async function openModeStep({ page, t, mode }: SceneContext): Promise<void> {
+async function openModeStep({ page, t, mode, language }: SceneContext): Promise<void> {
   await page.getByRole("button", { name: t("common.continue") }).click();
   await page.getByRole("radio", { name: t(`settings.modes.${mode}.description`) }).click();
+  if (mode === "simple" && language !== "en") {
+    await page.getByRole("radio", { name: t("settings.textSizes.extraLarge") }).click();
+  }
 }
 
 async function openCurrencyStep(context: SceneContext): Promise<void> {

@@ -27,6 +27,8 @@ for (const variant of Object.values(VARIANTS)) {
           { ...scene, isTall: scene.isTall || process.env.TALL_CAPTURES === "true" },
           variant,
         );
+        // A phone has no hover state.
+        await page.mouse.move(0, 0);
         await page.screenshot({
           path: path.join(CAPTURE_DIRECTORY, `${captureId}.png`),
           style: SYSTEM_BARS_STYLE,

@@ -19,13 +19,14 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors, isHighContrast, borderWidth } = useTheme();
+  const { colors, isHighContrast, borderWidth, isStacked } = useTheme();
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[
         styles.track,
+        isStacked && styles.stackedTrack,
         { backgroundColor: colors.surfaceMuted },
         isHighContrast && { borderWidth, borderColor: colors.outline },
       ]}
@@ -53,6 +54,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", padding: 3, borderRadius: RADIUS.field },
+  stackedTrack: { flexDirection: "column", flexWrap: "nowrap" },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -8,6 +8,8 @@ import { Touchable } from "../controls/Touchable";
 import { Icon } from "../Icon";
 import { PlainInput } from "./PlainInput";
 
+const MIN_WIDTH_FOR_LABEL = 350;
+
 interface SearchFieldProps {
   label: string;
   value: string;
@@ -16,7 +18,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
-  const { colors, borderWidth, touchTarget, isStacked, isSimple } = useTheme();
+  const { colors, borderWidth, touchTarget, contentWidth, textScale, isSimple } = useTheme();
   const { t } = useI18n();
   return (
     <View
@@ -27,7 +29,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         role="searchbox"
         aria-label={label}
         // A placeholder cannot wrap.
-        placeholder={isStacked ? t("common.search") : label}
+        placeholder={contentWidth / textScale < MIN_WIDTH_FOR_LABEL ? t("common.search") : label}
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
@@ -58,6 +60,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.round,
   },
-  input: { flex: 1 },
+  input: { flex: 1, paddingRight: SPACING.md },
   clear: { justifyContent: "center", borderRadius: RADIUS.round },
 });

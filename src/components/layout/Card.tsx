@@ -28,8 +28,8 @@ export function Card({ style, children }: CardProps): ReactNode {
 
 /** `inset` aligns the line with the text of the rows, past their icon. */
 export function RowDivider({ inset = 52 }: { inset?: number }): ReactNode {
-  const { borderWidth, isHighContrast } = useTheme();
-  return <Divider style={{ height: borderWidth, marginLeft: isHighContrast ? 0 : inset }} />;
+  const { borderWidth, isHighContrast, isStacked } = useTheme();
+  return <Divider style={{ height: borderWidth, marginLeft: isHighContrast || isStacked ? 0 : inset }} />;
 }
 
 /** Puts a divider between each two children. */

@@ -60,7 +60,11 @@ export function Row({ onPress, hasChevron = true, ...text }: RowProps): ReactNod
   return (
     <Touchable role="button" aria-label={getAccessibleName(text)} onPress={onPress} style={styles.row}>
       <RowText {...text} />
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -143,6 +147,7 @@ export function SwitchRow({ isOn, onChange, ...text }: SwitchRowProps): ReactNod
 const styles = StyleSheet.create({
   row: { gap: 14, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
   staticRow: { flexDirection: "row", alignItems: "center" },
+  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   texts: { flex: 1 },
   labelAndValue: {
     flexDirection: "row",

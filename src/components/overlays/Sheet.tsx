@@ -44,6 +44,8 @@ export function Sheet({
   useBackButton(requestClose);
   useAnnouncement(title);
 
+  // At large text a fixed header would leave no room for a field above the keyboard.
+  const isHeaderFixed = isList || (hasCloseButton && !theme.isStacked);
   const header = (
     <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
       <AppText
@@ -90,17 +92,13 @@ export function Sheet({
           getEntranceStyle(theme, "rise"),
         ]}
       >
-        {hasCloseButton && header}
+        {isHeaderFixed && header}
         {isList ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {!hasCloseButton && header}
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+            {!isHeaderFixed && header}
+            <View style={styles.content}>{children}</View>
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -125,12 +123,13 @@ const styles = StyleSheet.create({
     flexWrap: "wrap-reverse",
     alignItems: "center",
     paddingTop: SPACING.xl,
-    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.md,
+    paddingLeft: SPACING.lg + SPACING.xs,
+    paddingRight: SPACING.lg,
   },
   headerWithButton: {
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
-    paddingLeft: SPACING.lg + SPACING.xs,
     paddingRight: SPACING.sm,
   },
   title: { flex: 1 },

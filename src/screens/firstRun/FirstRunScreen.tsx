@@ -22,6 +22,7 @@ import {
   EmergencyContactFields,
   parseContactDraft,
 } from "../settings/EmergencyContactFields";
+import { TextSizeControl } from "../settings/TextSizeControl";
 import { Screen } from "../shared/Screen";
 import { ModeCards } from "./ModeCards";
 import { StepHeader } from "./StepHeader";
@@ -51,7 +52,9 @@ export function FirstRunScreen(): ReactNode {
 
   const introduction = (
     <View style={styles.introduction}>
-      {step === "language" && <Logo size={64} />}
+      {/* The header scrolls, to leave room for a field above the keyboard on a small phone. */}
+      <StepHeader stepNumber={stepIndex + 1} stepCount={stepCount} onBack={goBack} />
+      {step === "language" && <Logo size={56} />}
       <ScreenTitle>{t(`onboarding.${step}.title`)}</ScreenTitle>
       <AppText color="textMuted">{t(`onboarding.${step}.message`)}</AppText>
     </View>
@@ -61,7 +64,6 @@ export function FirstRunScreen(): ReactNode {
     <Screen
       key={step}
       isList={step === "currency"}
-      header={<StepHeader stepNumber={stepIndex + 1} stepCount={stepCount} onBack={goBack} />}
       footer={<Button label={t(isLastStep ? "onboarding.finish" : "common.continue")} onPress={goForward} />}
     >
       {step === "language" && (
@@ -79,6 +81,7 @@ export function FirstRunScreen(): ReactNode {
         <>
           {introduction}
           <ModeCards value={settings.mode} onChange={(mode) => changeSettings({ mode })} />
+          {settings.mode === "simple" && <TextSizeControl />}
           <Hint icon="lock-closed-outline" text={t("onboarding.privacy")} />
         </>
       )}
@@ -100,5 +103,5 @@ export function FirstRunScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  introduction: { gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -31,12 +31,7 @@ export function StepHeader({ stepNumber, stepCount, onBack }: StepHeaderProps): 
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
+  header: { gap: SPACING.xs, paddingBottom: SPACING.md },
   row: { flexDirection: "row", alignItems: "center", marginLeft: -SPACING.md },
   step: { flex: 1, textAlign: "right" },
 });

@@ -13,7 +13,7 @@ export const onboarding = {
     message: "Each receipt can still have its own.",
   },
   contact: {
-    title: "Who should we call for you?",
+    title: "Who would you call in an emergency?",
     message: "This person gets a big call button on your Home screen. You can also add them later.",
   },
   privacy: "No account. Everything stays on this phone.",
