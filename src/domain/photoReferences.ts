@@ -1,13 +1,15 @@
 import type { Collections } from "./collections";
 
-interface PhotoOwner {
+export const PHOTO_FIELDS = ["photoPath", "backPhotoPath"] as const;
+
+export interface PhotoOwner {
   id: string;
   photoPath?: string;
   backPhotoPath?: string;
 }
 
 export function getPhotoPaths(record: PhotoOwner): string[] {
-  return [record.photoPath, record.backPhotoPath].filter((path) => path !== undefined);
+  return PHOTO_FIELDS.map((field) => record[field]).filter((path) => path !== undefined);
 }
 
 /** Returns every photo that a record refers to, the records in Recently deleted included. */
