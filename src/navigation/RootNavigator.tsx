@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from "react";
 import { useAppSelector } from "../hooks/storeHooks";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
+import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
 import { useTheme } from "../theme/ThemeContext";
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, animation: motionDuration === 0 ? "none" : "default" }}
       >
         {status === "firstRun" && <Stack.Screen name="FirstRun" component={FirstRunScreen} />}
+        {status === "recovery" && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

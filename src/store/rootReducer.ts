@@ -3,6 +3,7 @@ import { combineReducers, type Action, type Reducer } from "@reduxjs/toolkit";
 import { createEmptyData, type AppData } from "../domain/appData";
 import { createDefaultSettings } from "../domain/settings";
 import type { Services } from "../services/services";
+import { reduceBackupStatus } from "./backup/reduceBackupStatus";
 import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceState";
 import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
@@ -36,7 +37,11 @@ export function createRootReducer(services: Services): Reducer<RootState> {
   const initialData = createEmptyData(settings, readClock(services.clock).instant);
   return combineReducers({
     data: (data: AppData = initialData, action: Action) =>
-      DATA_REDUCERS.reduce((result, reduceData) => reduceData(result, action), data),
+      reduceBackupStatus(
+        data,
+        DATA_REDUCERS.reduce((result, reduceData) => reduceData(result, action), data),
+        action,
+      ),
     storage: reduceStorage,
     device: createDeviceReducer(services),
     notice: reduceNotice,

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "../domain/dates";
+import { removeOldExportFiles } from "./backup/backupThunks";
 import {
   enterForeground,
   leaveForeground,
@@ -17,7 +18,7 @@ export function startApp(): AppThunk<() => void> {
       dispatch(watchLifecycle()),
       services.screenReader.subscribe((isEnabled) => dispatch(setScreenReaderEnabled(isEnabled))),
     ];
-    void dispatch(loadData());
+    void dispatch(loadData()).then(() => dispatch(removeOldExportFiles()));
     return () => stopFunctions.forEach((stop) => stop());
   };
 }

@@ -17,6 +17,7 @@ import { useI18n } from "../../i18n/I18nContext";
 import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import { finishFirstRun } from "../../store/core/finishFirstRun";
 import { SPACING } from "../../theme/tokens";
+import { useRestoreBackup } from "../backup/useRestoreBackup";
 import {
   createContactDraft,
   EmergencyContactFields,
@@ -34,6 +35,7 @@ export function FirstRunScreen(): ReactNode {
   const { t } = useI18n();
   const dispatch = useAppDispatch();
   const [settings, changeSettings] = useSettings();
+  const restoreBackup = useRestoreBackup();
   const [stepIndex, setStepIndex] = useState(0);
   const hasContactStep = settings.mode === "simple";
   const stepCount = hasContactStep ? STEPS.length : STEPS.length - 1;
@@ -64,7 +66,14 @@ export function FirstRunScreen(): ReactNode {
     <Screen
       key={step}
       isList={step === "currency"}
-      footer={<Button label={t(isLastStep ? "onboarding.finish" : "common.continue")} onPress={goForward} />}
+      footer={
+        <>
+          <Button label={t(isLastStep ? "onboarding.finish" : "common.continue")} onPress={goForward} />
+          {step === "language" && (
+            <Button variant="text" label={t("backup.restore.action")} onPress={restoreBackup} />
+          )}
+        </>
+      }
     >
       {step === "language" && (
         <>

@@ -5,6 +5,7 @@ import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
+import { BackupBanner } from "../backup/BackupBanner";
 import { TabScreen } from "../shared/TabScreen";
 import { ShoppingCard } from "../shopping/ShoppingCard";
 import { EmergencyCallButton } from "./EmergencyCallButton";
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
       overline={capitalizeText(formatDate(today, "weekdayDayMonth"))}
     >
       {mode === "simple" && <EmergencyCallButton />}
+      <BackupBanner />
       <ShoppingCard />
     </TabScreen>
   );

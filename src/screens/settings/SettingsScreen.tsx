@@ -10,6 +10,7 @@ import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
 import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import type { StackScreenProps } from "../../types/routes";
+import { BackupRows } from "../backup/BackupRows";
 import { StackScreen } from "../shared/StackScreen";
 import { AboutSection } from "./AboutSection";
 import { EmergencyContactRow } from "./EmergencyContactRow";
@@ -45,6 +46,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
       </Section>
       <LookSection />
       <Section title={t("settings.sections.data")}>
+        <BackupRows />
         <RowCard>
           <SwitchRow
             icon="help-circle-outline"

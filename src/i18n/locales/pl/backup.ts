@@ -1,4 +1,127 @@
 import type { Translation } from "../../translationTypes";
 import type { backup as english } from "../en/backup";
 
-export const backup: Translation<typeof english> = {};
+export const backup: Translation<typeof english> = {
+  unencrypted:
+    "Kopia nie jest szyfrowana. Każdy, kto ma plik, może go odczytać, więc trzymaj go w bezpiecznym miejscu.",
+  keepOpen: "Nie zamykaj Nidelo, aż skończy.",
+  notNow: "Nie teraz",
+  last: {
+    never: "Jeszcze żadnej nie ma",
+    today: "Ostatnia: dzisiaj",
+    onDate: "Ostatnia: %{date}",
+  },
+  reminder: {
+    message: "Ostatnie zmiany są tylko w tym telefonie. Kopia zapasowa je zabezpieczy.",
+    action: "Zrób kopię",
+  },
+  make: {
+    action: "Zrób kopię zapasową",
+    progress: "Trwa tworzenie kopii…",
+    ready: "Kopia jest gotowa",
+    share: "Zapisz lub udostępnij",
+    saveToDirectory: "Zapisz w folderze",
+    saving: "Trwa zapisywanie kopii…",
+    savedQuestion: "Czy kopia została zapisana?",
+    savedExplanation: "Nidelo nie widzi, dokąd trafił plik. Najbezpieczniej trzymać go poza tym telefonem.",
+    saved: "Tak, jest zapisana",
+    done: "Kopia zapisana",
+    failed: "Kopia nie została zapisana",
+    missingPhotos: {
+      one: "Nie udało się odczytać %{count} zdjęcia i nie ma go w tej kopii.",
+      few: "Nie udało się odczytać %{count} zdjęć i nie ma ich w tej kopii.",
+      many: "Nie udało się odczytać %{count} zdjęć i nie ma ich w tej kopii.",
+      other: "Nie udało się odczytać %{count} zdjęcia i nie ma go w tej kopii.",
+    },
+  },
+  restore: {
+    action: "Przywróć kopię zapasową",
+    checking: "Trwa sprawdzanie kopii…",
+    question: "Przywrócić tę kopię?",
+    madeOn: "Utworzona %{date} o %{time}",
+    missingPhotos: {
+      one: "W pliku brakuje %{count} zdjęcia. Wpis wróci bez niego.",
+      few: "W pliku brakuje %{count} zdjęć. Wpisy wrócą bez nich.",
+      many: "W pliku brakuje %{count} zdjęć. Wpisy wrócą bez nich.",
+      other: "W pliku brakuje %{count} zdjęcia. Wpis wróci bez niego.",
+    },
+    replacesEverything: "To zastąpi wszystko, co jest teraz w Nidelo, i nie da się tego cofnąć.",
+    backUpFirst: "Najpierw zrób kopię obecnych danych",
+    backedUp: "Obecne dane mają już kopię.",
+    confirm: "Przywróć",
+    progress: "Trwa przywracanie…",
+    done: "Kopia została przywrócona",
+    failed: "Nic nie zostało zmienione",
+  },
+  counts: {
+    tasks: {
+      one: "%{count} zadanie",
+      few: "%{count} zadania",
+      many: "%{count} zadań",
+      other: "%{count} zadania",
+    },
+    lists: {
+      one: "%{count} lista",
+      few: "%{count} listy",
+      many: "%{count} list",
+      other: "%{count} listy",
+    },
+    items: {
+      one: "%{count} produkt",
+      few: "%{count} produkty",
+      many: "%{count} produktów",
+      other: "%{count} produktu",
+    },
+    receipts: {
+      one: "%{count} paragon",
+      few: "%{count} paragony",
+      many: "%{count} paragonów",
+      other: "%{count} paragonu",
+    },
+    documents: {
+      one: "%{count} dokument",
+      few: "%{count} dokumenty",
+      many: "%{count} dokumentów",
+      other: "%{count} dokumentu",
+    },
+    photos: {
+      one: "%{count} zdjęcie",
+      few: "%{count} zdjęcia",
+      many: "%{count} zdjęć",
+      other: "%{count} zdjęcia",
+    },
+  },
+  positions: {
+    tasks: "Zadanie %{number}",
+    completions: "Wykonane powtórzenie %{number}",
+    lists: "Lista %{number}",
+    items: "Produkt %{number}",
+    itemHistory: "Podpowiedź zakupów %{number}",
+    receipts: "Paragon %{number}",
+    documents: "Dokument %{number}",
+  },
+  field: "Pole „%{field}”",
+  failures: {
+    notBackup:
+      "Ten plik nie jest kopią Nidelo. Poszukaj pliku, którego nazwa zaczyna się od „nidelo-backup”.",
+    incomplete: "Ta kopia jest niepełna. Skopiuj lub pobierz plik jeszcze raz i spróbuj ponownie.",
+    damaged: "Ta kopia jest uszkodzona. Spróbuj użyć oryginalnego pliku lub wcześniejszej kopii.",
+    newerVersion: "Ta kopia pochodzi z nowszej wersji Nidelo. Zaktualizuj aplikację i spróbuj ponownie.",
+    invalidField: "W jednym z wpisów tej kopii brakuje informacji lub jest ona nieprawidłowa.",
+    impossibleDate: "Jeden z wpisów tej kopii ma datę lub godzinę, która nie istnieje albo jest nieczytelna.",
+    duplicateId: "Dwa wpisy w tej kopii mają ten sam identyfikator.",
+    missingList: "Jeden z produktów należy do listy zakupów, której nie ma w tej kopii.",
+    missingTask: "Wykonane powtórzenie należy do zadania, którego nie ma w tej kopii.",
+    notEnoughSpace:
+      "Ta kopia wymaga więcej miejsca, niż zostało w telefonie. Zwolnij miejsce i spróbuj ponownie.",
+    photoTooLarge: "Jedno ze zdjęć przekracza 16 MB dozwolone w kopii.",
+    recordTooLarge: "Jeden z wpisów przekracza 100 kB dozwolone w kopii.",
+    nestedTooDeeply: "Ten plik ma ponad 16 poziomów zagnieżdżenia, co nie zdarza się w kopii Nidelo.",
+    tooManyRecords: "Wpisów jest więcej niż 100 000, a tyle mieści kopia.",
+    readFailed:
+      "Nie udało się otworzyć pliku. Zapisz go najpierw w tym telefonie, sprawdź wolne miejsce i spróbuj ponownie.",
+    writeFailed: "Telefon nie zdołał zapisać danych. Sprawdź, czy jest wolne miejsce, i spróbuj ponownie.",
+    shareFailed: "Nie udało się otworzyć udostępniania. Spróbuj za chwilę.",
+    nothingReadable: "Nie udało się teraz niczego odczytać. Uruchom telefon ponownie i spróbuj jeszcze raz.",
+  },
+};
