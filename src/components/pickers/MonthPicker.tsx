@@ -10,7 +10,7 @@ const YEARS_PER_PAGE = 12;
 const TWELVE_OFFSETS = Array.from({ length: 12 }, (_, index) => index);
 
 interface MonthPickerProps {
-  value: YearMonth;
+  value?: YearMonth;
   today: LocalDate;
   initialStep: "year" | "month";
   onSelect: (month: YearMonth) => void;
@@ -20,7 +20,7 @@ interface MonthPickerProps {
 export function MonthPicker({ value, today, initialStep, onSelect }: MonthPickerProps): ReactNode {
   const { t, formatDate } = useI18n();
   const [step, setStep] = useState(initialStep);
-  const [year, setYear] = useState(getYear(value));
+  const [year, setYear] = useState(getYear(value ?? today));
 
   if (step === "year") {
     // The page reaches ten years ahead, which is how long a passport lasts.
@@ -39,7 +39,7 @@ export function MonthPicker({ value, today, initialStep, onSelect }: MonthPicker
           columnCount={3}
           options={TWELVE_OFFSETS.map((offset) => firstYear + offset).map((optionYear) => ({
             label: String(optionYear),
-            isSelected: optionYear === getYear(value),
+            isSelected: value !== undefined && optionYear === getYear(value),
             isCurrent: optionYear === getYear(today),
             onPress: () => {
               setYear(optionYear);
