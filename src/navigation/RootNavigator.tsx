@@ -6,6 +6,7 @@ import { useAppSelector } from "../hooks/storeHooks";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
+import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
 import { useTheme } from "../theme/ThemeContext";
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         )}

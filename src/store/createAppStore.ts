@@ -6,6 +6,7 @@ import { DataWriter } from "./core/DataWriter";
 import { addCoreListeners } from "./core/listeners";
 import { addLockListeners } from "./lock/listeners";
 import { addPhotoListeners } from "./photos/listeners";
+import { addRecentlyDeletedListeners } from "./recentlyDeleted/listeners";
 import { createRootReducer, type RootState } from "./rootReducer";
 import type { AppDispatch, StoreDependencies } from "./storeTypes";
 
@@ -25,6 +26,7 @@ export function createAppStore(services: Services): AppStore {
   addCoreListeners(startListening);
   addLockListeners(startListening);
   addPhotoListeners(startListening);
+  addRecentlyDeletedListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(services),

@@ -12,6 +12,7 @@ import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
 import { reduceDoseQuestion, type DoseQuestion } from "./tasks/doseQuestionState";
 import { reduceTasks } from "./tasks/reduceTasks";
+import { reduceRecentlyDeleted } from "./recentlyDeleted/reduceRecentlyDeleted";
 import { reduceShopping } from "./shopping/reduceShopping";
 
 export interface RootState {
@@ -28,6 +29,7 @@ const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [
   reduceCoreData,
   reduceTasks,
   reduceShopping,
+  reduceRecentlyDeleted,
   reduceReceipts,
 ];
 

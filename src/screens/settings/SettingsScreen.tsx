@@ -11,6 +11,7 @@ import { useI18n } from "../../i18n/I18nContext";
 import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import type { StackScreenProps } from "../../types/routes";
 import { BackupRows } from "../backup/BackupRows";
+import { RecentlyDeletedRow } from "../recentlyDeleted/RecentlyDeletedRow";
 import { StackScreen } from "../shared/StackScreen";
 import { AboutSection } from "./AboutSection";
 import { EmergencyContactRow } from "./EmergencyContactRow";
@@ -48,6 +49,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
       <Section title={t("settings.sections.data")}>
         <BackupRows />
         <RowCard>
+          <RecentlyDeletedRow />
           <SwitchRow
             icon="help-circle-outline"
             label={t("settings.confirmDelete")}

@@ -1,1 +1,32 @@
-export const recentlyDeleted = {} as const;
+export const recentlyDeleted = {
+  title: "Recently deleted",
+  explanation: "What you delete stays here for 30 days. Then it goes for good, photos too.",
+  nothing: {
+    title: "Nothing here",
+    message: "Whatever you delete waits here for 30 days, in case you want it back.",
+  },
+  daysLeft: {
+    one: "%{count} day left",
+    other: "%{count} days left",
+  },
+  kinds: {
+    tasks: "Task",
+    lists: "Shopping list",
+    items: "Shopping",
+    receipts: "Receipt",
+    documents: "Document",
+  },
+  lockedDocument: "Locked document",
+  nameAndMore: "%{name} and %{count} more",
+  restore: "Bring back",
+  restored: "“%{name}” is back",
+  restoredToList: "“%{name}” is back, on the list “%{listName}”",
+  listReturnsToo: "The list “%{listName}” was deleted too, and comes back as well.",
+  fallbackListName: "Brought back",
+  purge: "Delete for good",
+  purgeQuestion: "Delete “%{name}” for good?",
+  purgeWarning: "This can’t be undone. Any photos go for good too.",
+  purged: "Deleted for good",
+  purgeAll: "Delete all",
+  purgeAllQuestion: "Delete everything here for good?",
+} as const;
