@@ -8,6 +8,7 @@ interface TouchableProps extends AccessibilityProps {
   role: Role;
   "aria-label": string;
   onPress: () => void;
+  onLongPress?: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -10,13 +10,18 @@ import { Icon } from "../Icon";
 interface MoreOptionsProps {
   /** Set it when one of the options is already in use. */
   isInitiallyExpanded: boolean;
+  /** Expands it, so that the message of an invalid field is never hidden. */
+  hasError?: boolean;
   children: ReactNode;
 }
 
 /** Keeps the rare fields of an editor out of sight until the user asks for them. */
-export function MoreOptions({ isInitiallyExpanded, children }: MoreOptionsProps): ReactNode {
+export function MoreOptions({ isInitiallyExpanded, hasError = false, children }: MoreOptionsProps): ReactNode {
   const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  if (hasError && !isExpanded) {
+    setIsExpanded(true);
+  }
   return (
     <>
       <Touchable
