@@ -7,6 +7,7 @@ import { useAppSelector } from "../hooks/storeHooks";
 import { useNoticeTimeout } from "../hooks/useNoticeTimeout";
 import { I18nContext } from "../i18n/I18nContext";
 import { RenderErrorBoundary } from "../screens/shared/RenderErrorBoundary";
+import { DoseQuestionHost } from "../screens/tasks/DoseQuestionHost";
 import { useServices } from "../services/ServicesContext";
 import { selectI18n, selectSettings } from "../store/core/selectors";
 import type { RootState } from "../store/rootReducer";
@@ -46,6 +47,7 @@ export function AppContent(): ReactNode {
           <OverlayHost>
             <RootNavigator />
             <NoticeTimeout />
+            <DoseQuestionHost />
           </OverlayHost>
         </RenderErrorBoundary>
       </ThemeProvider>

@@ -9,6 +9,7 @@ import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
 import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
+import { TaskEditorScreen } from "../screens/tasks/editor/TaskEditorScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
 import { TabNavigator } from "./TabNavigator";
@@ -37,6 +38,11 @@ export function RootNavigator(): ReactNode {
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="TaskEditor"
+              component={TaskEditorScreen}
+              getId={({ params }) => params?.taskId}
+            />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -5,6 +5,7 @@ import { useAppSelector } from "../hooks/storeHooks";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
 import { ShoppingScreen } from "../screens/shopping/ShoppingScreen";
+import { TasksScreen } from "../screens/tasks/TasksScreen";
 import { selectMode } from "../store/core/selectors";
 import type { TabRoutes } from "../types/routes";
 import { TabBar } from "./TabBar";
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Home: HomeScreen,
+  Tasks: TasksScreen,
   Shopping: ShoppingScreen,
 };
 

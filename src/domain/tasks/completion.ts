@@ -1,7 +1,7 @@
 import { findRecord, putRecords, removeRecords, type AppData } from "../appData";
 import { combineDateTime, getDate, getTime, type Instant, type LocalDateTime } from "../dates";
 import type { ZonedTime } from "../timeZones";
-import { getNextDueAt } from "./repeat";
+import { getAnchorDay, getNextDueAt } from "./repeat";
 import type { Task } from "./task";
 
 export interface OccurrenceReference {
@@ -35,8 +35,10 @@ export function getDueAtAfterCompletion(
 
 /** Opens the occurrence `nextDueAt`, or ends the task when it is undefined. */
 export function advanceTask(task: Task, nextDueAt: LocalDateTime | undefined, updatedAt: Instant): Task {
+  // A restored task may lack `anchorDay`, and would then stay on the last day of a short month.
+  const anchorDay = getAnchorDay(task);
   return nextDueAt
-    ? { ...task, dueAt: nextDueAt, movedTo: undefined, snoozedUntil: undefined, updatedAt }
+    ? { ...task, dueAt: nextDueAt, anchorDay, movedTo: undefined, snoozedUntil: undefined, updatedAt }
     : { ...task, status: "done", completedAt: updatedAt, snoozedUntil: undefined, updatedAt };
 }
 

@@ -1,6 +1,6 @@
-import { getDate, type LocalDateTime } from "../dates";
+import { getDate, type Instant, type LocalDateTime } from "../dates";
 import { getLastDueAtBefore, getNextDueAtFrom } from "./repeat";
-import { getEffectiveDueAt, type Task } from "./task";
+import { getEffectiveDueAt, type Completion, type Task } from "./task";
 
 /** Which dose a press of Done stands for. The user must confirm every kind but "certain". */
 export type DoseResolution =
@@ -24,4 +24,23 @@ export function resolveDose(task: Task, dueAt: LocalDateTime, now: LocalDateTime
   return task.allDay || nextDueAt <= now
     ? { kind: "certain", dueAt: nextDueAt }
     : { kind: "earlierOrToday", earlierDueAt, todayDueAt: nextDueAt };
+}
+
+export type Dose = Pick<Completion, "dueAt" | "completedAt">;
+
+/**
+ * Returns the latest dose of a medicine while it matters today: it was taken today, or ahead for today or a
+ * later day. `dayStart` is the start of today, on the wall clock and as an instant.
+ */
+export function findCurrentDose(
+  task: Task,
+  latestCompletion: Completion | undefined,
+  dayStart: { local: LocalDateTime; instant: Instant },
+): Dose | undefined {
+  if (task.category !== "medicine") {
+    return undefined;
+  }
+  const { repeat, dueAt, completedAt } = task;
+  const dose = repeat === "none" && completedAt ? { dueAt, completedAt } : latestCompletion;
+  return dose && (dose.completedAt >= dayStart.instant || dose.dueAt >= dayStart.local) ? dose : undefined;
 }

@@ -4,6 +4,7 @@ import {
   combineDateTime,
   countDaysBetween,
   getDate,
+  getDayOfMonth,
   getTime,
   getWeekday,
   getWeekStart,
@@ -27,6 +28,11 @@ export interface Occurrence {
   dueAt: LocalDateTime;
   /** When it is reminded: after a move, and with the reminder time of an all-day task. */
   scheduledAt: LocalDateTime;
+}
+
+/** Returns the day of the month that a monthly or yearly rule aims for, and undefined for any other rule. */
+export function getAnchorDay({ repeat, anchorDay, dueAt }: RepeatRule): number | undefined {
+  return repeat === "monthly" || repeat === "yearly" ? (anchorDay ?? getDayOfMonth(dueAt)) : undefined;
 }
 
 /** Returns the first occurrence of `rule` that is later than both `rule.dueAt` and `after` (all-day: on a later date). */

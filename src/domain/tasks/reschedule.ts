@@ -1,8 +1,16 @@
-import { addMinutes, combineDateTime, getDate, getTime, type LocalDate, type LocalDateTime } from "../dates";
+import {
+  addDays,
+  addMinutes,
+  combineDateTime,
+  getDate,
+  getTime,
+  type LocalDate,
+  type LocalDateTime,
+} from "../dates";
 import type { ZonedTime } from "../timeZones";
 import { advanceTask } from "./completion";
 import { getNextDueAt, getNextDueAtFrom } from "./repeat";
-import type { Task } from "./task";
+import { getEffectiveDueAt, type Task } from "./task";
 
 export function getNextFullHour(now: LocalDateTime): LocalDateTime {
   return addMinutes(`${now.slice(0, 13)}:00`, 60);
@@ -37,4 +45,15 @@ export function getDueAtAfterSkip(task: Task, now: LocalDateTime): LocalDateTime
 
 export function skipOccurrence(task: Task, now: ZonedTime): Task {
   return advanceTask(task, getDueAtAfterSkip(task, now.local), now.instant);
+}
+
+/** Returns how the open occurrence can be put off. Only one that is due by today can move to tomorrow. */
+export function getPostponeOptions(task: Task, today: LocalDate): { canMove: boolean; canSkip: boolean } {
+  const tomorrow = addDays(today, 1);
+  const target = getMoveTarget(task, tomorrow, combineDateTime(today, "00:00"));
+  const isOpen = task.status === "open";
+  return {
+    canMove: isOpen && getEffectiveDueAt(task) < tomorrow && target !== undefined,
+    canSkip: isOpen && task.repeat !== "none",
+  };
 }

@@ -11,6 +11,7 @@ import {
 import { amountMinorSchema, currencySchema, idSchema } from "../fields";
 
 export const MAX_TASK_TITLE_LENGTH = 120;
+export const MAX_REPEAT_INTERVAL = 999;
 export const TASK_CATEGORIES = [
   "homework",
   "exam",
@@ -37,7 +38,7 @@ export const taskSchema = z.object({
   movedTo: localDateTimeSchema.optional(),
   repeat: z.enum(REPEATS),
   /** The number of `repeat` periods between occurrences; 1 when absent. */
-  repeatInterval: z.int().min(1).max(999).optional(),
+  repeatInterval: z.int().min(1).max(MAX_REPEAT_INTERVAL).optional(),
   /** ISO weekdays of a weekly task; the weekday of `dueAt` when absent. */
   repeatWeekdays: z.array(z.int().min(1).max(7)).min(1).optional(),
   /** The last date on which an occurrence may fall. */
@@ -77,4 +78,8 @@ export function getEffectiveDueAt(task: Task): LocalDateTime {
 
 export function getSnoozeEnd(pressedAt: Instant): Instant {
   return new Date(Date.parse(pressedAt) + SNOOZE_MS).toISOString();
+}
+
+export function canHaveCost(category: TaskCategory): boolean {
+  return category === "bill" || category === "subscription";
 }

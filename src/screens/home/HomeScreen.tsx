@@ -8,6 +8,7 @@ import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { BackupBanner } from "../backup/BackupBanner";
 import { TabScreen } from "../shared/TabScreen";
 import { ShoppingCard } from "../shopping/ShoppingCard";
+import { TasksCard } from "../tasks/TasksCard";
 import { EmergencyCallButton } from "./EmergencyCallButton";
 
 export function HomeScreen(): ReactNode {
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
     >
       {mode === "simple" && <EmergencyCallButton />}
       <BackupBanner />
+      <TasksCard />
       <ShoppingCard />
     </TabScreen>
   );

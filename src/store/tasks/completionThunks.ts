@@ -1,5 +1,7 @@
 import { findRecord } from "../../domain/appData";
 import { getDate, type LocalDateTime } from "../../domain/dates";
+import { isModuleVisible } from "../../domain/modes";
+import { createBillReceipt } from "../../domain/tasks/billReceipt";
 import {
   findTaskWithOpenOccurrence,
   getDueAtAfterCompletion,
@@ -8,8 +10,9 @@ import {
 import { resolveDose } from "../../domain/tasks/doses";
 import type { ZonedTime } from "../../domain/timeZones";
 import { readClock } from "../core/deviceState";
-import { selectI18n } from "../core/selectors";
+import { selectI18n, selectMode } from "../core/selectors";
 import { commitWithUndo } from "../core/thunks";
+import { saveReceipt } from "../receipts/actions";
 import type { AppThunk } from "../storeTypes";
 import { recordCompletion, recordReopen } from "./actions";
 import { askDoseQuestion, dismissDoseQuestion, type DoseQuestion } from "./doseQuestionState";
@@ -51,7 +54,8 @@ function commitCompletion(occurrence: OccurrenceReference, now: ZonedTime): AppT
     if (!task) {
       return false;
     }
-    const { t, formatNearDate } = selectI18n(getState());
+    const { t, formatNearDate, formatMoney } = selectI18n(getState());
+    const isSpendingVisible = isModuleVisible(selectMode(getState()), "receipts");
     const nextDueAt = getDueAtAfterCompletion(task, occurrence.dueAt, now.local);
     const message = nextDueAt
       ? t("tasks.notices.doneWithNext", {
@@ -60,7 +64,13 @@ function commitCompletion(occurrence: OccurrenceReference, now: ZonedTime): AppT
         })
       : t("tasks.notices.done", { title: task.title });
     const action = recordCompletion({ ...occurrence, completionId: services.generateId(), now });
-    return dispatch(commitWithUndo(action, { message }));
+    const receipt = createBillReceipt(task, services.generateId(), getDate(now.local));
+    const followUp = receipt && {
+      label: t("tasks.notices.addToSpending"),
+      action: saveReceipt(receipt),
+      message: t("tasks.notices.addedToSpending", { amount: formatMoney(receipt) }),
+    };
+    return dispatch(commitWithUndo(action, { message, followUp: isSpendingVisible ? followUp : undefined }));
   };
 }
 

@@ -1,4 +1,54 @@
 import type { Translation } from "../../translationTypes";
 import type { taskEditor as english } from "../en/taskEditor";
 
-export const taskEditor: Translation<typeof english> = {};
+export const taskEditor: Translation<typeof english> = {
+  editTitle: "Taak bewerken",
+  save: "Taak opslaan",
+  title: "Wat moet er gebeuren?",
+  category: "Categorie",
+  moreCategories: "Meer…",
+  when: "Wanneer",
+  nextWeek: "Volgende week",
+  repeat: "Herhalen",
+  notes: "Notities",
+  movedTo: "Alleen deze keer verplaatst: %{when}",
+  interval: {
+    daily: "Om de hoeveel dagen?",
+    weekly: "Om de hoeveel weken?",
+    monthly: "Om de hoeveel maanden?",
+    yearly: "Om de hoeveel jaar?",
+  },
+  weekdays: "Op deze dagen",
+  until: "Einddatum",
+  rule: {
+    onWeekdays: "%{every} op %{weekdays}",
+    onDay: "%{every} op de %{day}e",
+    onDayOrLast: "%{every} op de %{day}e, of de laatste dag van een kortere maand",
+    onDate: "%{every} op %{date}",
+    until: "%{rule}, tot en met %{date}",
+  },
+  earlyReminder: {
+    label: "Eerdere herinnering",
+    none: "Geen",
+    hour: "1 uur van tevoren",
+    day: "1 dag van tevoren",
+    threeDays: "3 dagen van tevoren",
+    week: "1 week van tevoren",
+  },
+  addTime: "Nog een tijdstip",
+  alsoAt: "Ook om %{time}",
+  removeTime: "Weghalen",
+  remindAgain: "Nog eens herinneren",
+  remindAgainDescription: "Na 30 minuten, als het nog openstaat",
+  doseAlreadyTaken: "Voor deze dag is al een dosis afgevinkt. Met deze datum staat die opnieuw open.",
+  history: {
+    title: "Laatste innames",
+    takenAt: "Ingenomen om %{time}",
+    takenOn: "Ingenomen op %{date} om %{time}",
+  },
+  errors: {
+    title: "Schrijf op wat er moet gebeuren.",
+    interval: "Gebruik een heel getal van 1 tot en met %{maximum}.",
+    until: "Kies een einddatum op of na de datum van de taak.",
+  },
+};

@@ -2,6 +2,115 @@ import type { Translation } from "../../translationTypes";
 import type { tasks as english } from "../en/tasks";
 
 export const tasks: Translation<typeof english> = {
+  newTask: "Nieuwe taak",
+  addFirst: "Voeg je eerste taak toe",
+  allDay: "Hele dag",
+  snoozedUntil: "Uitgesteld tot %{time}",
+  completedFor: "Voor %{date}",
+  ended: "Afgelopen",
+  filters: {
+    label: "Tonen",
+    open: "Te doen",
+    completed: "Afgerond",
+  },
+  groups: {
+    overdue: "Over tijd",
+    today: "Vandaag",
+    tomorrow: "Morgen",
+    thisWeek: "Deze week",
+    later: "Later",
+  },
+  categories: {
+    homework: "Huiswerk",
+    exam: "Tentamen",
+    bill: "Rekening",
+    medicine: "Medicijn",
+    appointment: "Afspraak",
+    home: "Huishouden",
+    subscription: "Abonnement",
+    other: "Overig",
+  },
+  repeats: {
+    none: "Nooit",
+    daily: "Dagelijks",
+    weekly: "Wekelijks",
+    monthly: "Maandelijks",
+    yearly: "Jaarlijks",
+  },
+  every: {
+    daily: {
+      one: "Elke dag",
+      other: "Elke %{count} dagen",
+    },
+    weekly: {
+      one: "Elke week",
+      other: "Elke %{count} weken",
+    },
+    monthly: {
+      one: "Elke maand",
+      other: "Elke %{count} maanden",
+    },
+    yearly: {
+      one: "Elk jaar",
+      other: "Elke %{count} jaar",
+    },
+  },
+  actions: {
+    done: "Gedaan",
+    reopen: "Niet gedaan",
+    moveToToday: "Naar vandaag",
+    moveToTomorrow: "Naar morgen",
+    skip: "Deze keer overslaan",
+  },
+  skipQuestion: {
+    title: {
+      one: "Deze taak een keer overslaan?",
+      other: "Deze %{count} taken een keer overslaan?",
+    },
+    message:
+      "Een terugkerende taak schuift niet door tot de volgende keer, en medicijnen schuiven nooit. Latere datums blijven gelijk.",
+  },
+  empty: {
+    title: "Nog geen taken",
+    message: "Schrijf het één keer op, en Nidelo herinnert je op tijd.",
+  },
+  allDone: {
+    title: "Alles gedaan",
+    message: "Er wacht niets op je. Geniet van de rust.",
+  },
+  noCompleted: {
+    title: "Nog niets afgerond",
+    message: "De taken die je afvinkt, vind je hier terug.",
+  },
+  card: {
+    title: "Binnenkort",
+    overdue: {
+      one: "%{count} over tijd",
+      other: "%{count} over tijd",
+    },
+    more: {
+      one: "Nog %{count} taak",
+      other: "Nog %{count} taken",
+    },
+    addAnother: "Taak toevoegen",
+    nothingToday: "Vandaag hoef je niets te doen.",
+  },
+  dose: {
+    takenToday: "Vandaag om %{time} ingenomen",
+    otherTakenToday: "Dosis van %{doseDate} vandaag om %{time} ingenomen",
+    takenOnOtherDay: "Dosis van %{doseDate} ingenomen op %{date} om %{time}",
+  },
+  whichDose: {
+    title: "Welke dosis heb je ingenomen?",
+    message:
+      "Een eerdere dosis van ‘%{title}’ is niet afgevinkt, en het is nog geen tijd voor die van vandaag.",
+  },
+  laterDose: {
+    title: "Deze dosis is niet voor vandaag",
+    message:
+      "De volgende dosis van ‘%{title}’ is op %{date}. Als je die nu afvinkt, krijg je die dag geen herinnering.",
+    confirm: "Dosis van %{date} afvinken",
+  },
   notices: {
     done: "‘%{title}’ is gedaan",
     doneWithNext: "‘%{title}’ is gedaan. Volgende keer op %{date}.",
@@ -20,5 +129,7 @@ export const tasks: Translation<typeof english> = {
       one: "%{count} taak verplaatst naar vandaag",
       other: "%{count} taken verplaatst naar vandaag",
     },
+    addToSpending: "Toevoegen aan uitgaven",
+    addedToSpending: "%{amount} toegevoegd aan je uitgaven",
   },
 };

@@ -1,0 +1,33 @@
+import { useMemo, type ReactNode } from "react";
+
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { GroupedList } from "../../components/lists/GroupedList";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
+import { selectCompletedEntries } from "../../store/tasks/selectors";
+import { CompletedRow } from "./CompletedRow";
+import { useTaskDividerInset } from "./TaskRowLayout";
+import { useRowHold } from "./useRowHold";
+
+export function CompletedTaskList({ header }: { header: ReactNode }): ReactNode {
+  const { t } = useI18n();
+  const dividerInset = useTaskDividerInset();
+  const { shownValue: entries, heldIds, holdRow } = useRowHold(useAppSelector(selectCompletedEntries));
+  const sections = useMemo(() => [{ key: "completed", items: entries }], [entries]);
+
+  return (
+    <GroupedList
+      sections={sections}
+      header={header}
+      dividerInset={dividerInset}
+      renderItem={(entry) => <CompletedRow {...entry} isHeld={heldIds.includes(entry.id)} onHold={holdRow} />}
+      empty={
+        <EmptyState
+          illustration="archive"
+          title={t("tasks.noCompleted.title")}
+          message={t("tasks.noCompleted.message")}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useMemo, type ReactNode } from "react";
+
+import { GroupedList, type ListSection } from "../../components/lists/GroupedList";
+import { TASK_GROUPS } from "../../domain/tasks/grouping";
+import type { Task } from "../../domain/tasks/task";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
+import { selectTaskGroups } from "../../store/tasks/selectors";
+import { useTheme } from "../../theme/ThemeContext";
+import { OverdueAction } from "./OverdueAction";
+import { TaskRow } from "./TaskRow";
+import { useTaskDividerInset } from "./TaskRowLayout";
+import { useRowHold } from "./useRowHold";
+
+export function OpenTaskList({ header, empty }: { header: ReactNode; empty: ReactNode }): ReactNode {
+  const { t, formatNumber } = useI18n();
+  const { isSimple } = useTheme();
+  const dividerInset = useTaskDividerInset();
+  const { shownValue: groups, heldIds, holdRow } = useRowHold(useAppSelector(selectTaskGroups));
+
+  const sections = useMemo(
+    () =>
+      TASK_GROUPS.map((group): ListSection<Task> => {
+        const items = groups[group];
+        const isOverdueGroup = group === "overdue";
+        return {
+          key: group,
+          items,
+          label: {
+            title: t(`tasks.groups.${group}`),
+            color: isOverdueGroup ? "warning" : undefined,
+            detail: formatNumber(items.length),
+            trailing: isOverdueGroup && !isSimple ? <OverdueAction tasks={items} /> : undefined,
+          },
+        };
+      }),
+    [formatNumber, groups, isSimple, t],
+  );
+
+  return (
+    <GroupedList
+      sections={sections}
+      header={header}
+      empty={empty}
+      dividerInset={dividerInset}
+      renderItem={(task) => (
+        <TaskRow task={task} isHeld={heldIds.includes(task.id)} onHold={holdRow} isUnderDayHeading />
+      )}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { memo, type ReactNode } from "react";
+import Animated from "react-native-reanimated";
+
+import type { IconAction } from "../../components/controls/IconButton";
+import { SwipeableRow } from "../../components/lists/SwipeableRow";
+import { MenuSheet } from "../../components/overlays/MenuSheet";
+import { useOverlay } from "../../components/overlays/OverlayHost";
+import type { Task } from "../../domain/tasks/task";
+import { useAppDispatch } from "../../hooks/storeHooks";
+import { useDeleteRecords } from "../../hooks/useDeleteRecords";
+import { useI18n } from "../../i18n/I18nContext";
+import { useServices } from "../../services/ServicesContext";
+import { completeTask } from "../../store/tasks/completionThunks";
+import { useTheme } from "../../theme/ThemeContext";
+import { TaskRowLayout } from "./TaskRowLayout";
+import { usePostponeActions } from "./usePostponeActions";
+import { ROW_HOLD_MS } from "./useRowHold";
+import { useTaskDetails } from "./useTaskDetails";
+
+interface TaskRowProps {
+  task: Task;
+  /** `isHeld` and `onHold` connect the row to the `useRowHold` of its list. */
+  isHeld: boolean;
+  onHold: (id: string) => void;
+  /** Leaves out "Today" and "Tomorrow". */
+  isUnderDayHeading?: boolean;
+}
+
+/** An open task. Simple mode has no gestures, which unsteady hands would trigger by accident. */
+export const TaskRow = memo(function TaskRow({
+  task,
+  isHeld,
+  onHold,
+  isUnderDayHeading = false,
+}: TaskRowProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t } = useI18n();
+  const { haptics } = useServices();
+  const { isSimple, motionDuration } = useTheme();
+  const showOverlay = useOverlay();
+  const deleteRecords = useDeleteRecords();
+  const details = useTaskDetails(task, isUnderDayHeading);
+  const postponeActions = usePostponeActions(task);
+
+  const doneAction: IconAction = {
+    label: t("tasks.actions.done"),
+    icon: "checkmark",
+    onPress: () => {
+      haptics.playLightImpact();
+      onHold(task.id);
+      void dispatch(completeTask({ taskId: task.id, dueAt: task.dueAt }));
+    },
+  };
+  const deleteAction = {
+    label: t("common.delete"),
+    icon: "trash-outline",
+    isDestructive: true,
+    onPress: () => {
+      haptics.playLightImpact();
+      void deleteRecords({ collection: "tasks", ids: [task.id], name: task.title });
+    },
+  } as const;
+  const actions = [doneAction, ...postponeActions, deleteAction];
+
+  const row = (
+    <TaskRowLayout
+      task={task}
+      details={details}
+      isChecked={isHeld}
+      toggle={{ ...doneAction, isFilled: isHeld }}
+      actions={actions}
+      onLongPress={
+        isSimple ? undefined : () => showOverlay(<MenuSheet title={task.title} actions={actions} />)
+      }
+    />
+  );
+  if (isSimple) {
+    return row;
+  }
+  const isLeaving = isHeld && motionDuration > 0;
+  return (
+    <SwipeableRow
+      recordId={task.id}
+      rightSwipe={{ ...doneAction, icon: "checkmark-circle", tone: "success" }}
+      leftSwipe={{ ...deleteAction, tone: "error" }}
+    >
+      <Animated.View
+        style={{
+          opacity: isLeaving ? 0.1 : 1,
+          transitionProperty: "opacity",
+          transitionDelay: isLeaving ? ROW_HOLD_MS - motionDuration : 0,
+          transitionDuration: isLeaving ? motionDuration : 0,
+        }}
+      >
+        {row}
+      </Animated.View>
+    </SwipeableRow>
+  );
+});

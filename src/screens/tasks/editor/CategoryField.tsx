@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from "react";
+
+import { Chip, ChipGroup } from "../../../components/controls/Chip";
+import { Card } from "../../../components/layout/Card";
+import { Section } from "../../../components/layout/SectionLabel";
+import { SwitchRow } from "../../../components/lists/Row";
+import type { TaskCategory } from "../../../domain/tasks/task";
+import { useAppSelector } from "../../../hooks/storeHooks";
+import { useI18n } from "../../../i18n/I18nContext";
+import { selectMode } from "../../../store/core/selectors";
+import { CATEGORY_ICONS, listCategories } from "../categories";
+
+const COMMON_CATEGORY_COUNT = 5;
+
+interface CategoryFieldProps {
+  value: TaskCategory;
+  onChange: (category: TaskCategory) => void;
+}
+
+/** Simple mode asks only whether the task is a medicine. */
+export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNode {
+  const { t } = useI18n();
+  const mode = useAppSelector(selectMode);
+  const allCategories = listCategories(mode);
+  const commonCategories = allCategories.slice(0, COMMON_CATEGORY_COUNT);
+  const [nonMedicineCategory] = useState(value === "medicine" ? "other" : value);
+  const [isExpanded, setIsExpanded] = useState(value !== "other" && !commonCategories.includes(value));
+
+  if (mode === "simple") {
+    return (
+      <Card>
+        <SwitchRow
+          icon={CATEGORY_ICONS.medicine}
+          label={t("tasks.categories.medicine")}
+          isOn={value === "medicine"}
+          onChange={(isOn) => onChange(isOn ? "medicine" : nonMedicineCategory)}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Section title={t("taskEditor.category")}>
+      <ChipGroup radioGroupLabel={t("taskEditor.category")}>
+        {(isExpanded ? allCategories : commonCategories).map((category) => (
+          <Chip
+            key={category}
+            role="radio"
+            icon={CATEGORY_ICONS[category]}
+            label={t(`tasks.categories.${category}`)}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
+        {!isExpanded && <Chip label={t("taskEditor.moreCategories")} onPress={() => setIsExpanded(true)} />}
+      </ChipGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+
+import { RowCard } from "../../../components/layout/Card";
+import { Row, SwitchRow } from "../../../components/lists/Row";
+import { useOverlay } from "../../../components/overlays/OverlayHost";
+import { TimeSheet } from "../../../components/pickers/TimeSheet";
+import type { LocalTime } from "../../../domain/dates";
+import type { Form } from "../../../hooks/useForm";
+import { useI18n } from "../../../i18n/I18nContext";
+import type { TaskDraft } from "./taskDraft";
+
+/** Each further time of a new medicine is saved as a task of its own. */
+export function MedicineFields({ form, isNew }: { form: Form<TaskDraft>; isNew: boolean }): ReactNode {
+  const { t, formatTime } = useI18n();
+  const showOverlay = useOverlay();
+  const { draft, updateDraft } = form;
+  const canHaveExtraTimes = isNew && !draft.allDay;
+  const extraTimes = canHaveExtraTimes ? draft.extraTimes.filter((time) => time !== draft.time) : [];
+
+  const addTime = (time: LocalTime): void =>
+    updateDraft({
+      extraTimes: [...new Set([...extraTimes, time])].sort(),
+      repeat: draft.repeat === "none" ? "daily" : draft.repeat,
+    });
+
+  return (
+    <RowCard>
+      {extraTimes.map((time) => (
+        <Row
+          key={time}
+          icon="time-outline"
+          label={t("taskEditor.alsoAt", { time: formatTime(time) })}
+          value={t("taskEditor.removeTime")}
+          hasChevron={false}
+          onPress={() => updateDraft({ extraTimes: extraTimes.filter((other) => other !== time) })}
+        />
+      ))}
+      {canHaveExtraTimes && (
+        <Row
+          icon="add-circle-outline"
+          label={t("taskEditor.addTime")}
+          onPress={() =>
+            showOverlay(
+              <TimeSheet
+                label={t("taskEditor.addTime")}
+                value={extraTimes.at(-1) ?? draft.time}
+                onChange={addTime}
+              />,
+            )
+          }
+        />
+      )}
+      <SwitchRow
+        icon="alarm-outline"
+        label={t("taskEditor.remindAgain")}
+        description={t("taskEditor.remindAgainDescription")}
+        isOn={draft.remindAgain}
+        onChange={(remindAgain) => updateDraft({ remindAgain })}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/controls/Button";
+import { Banner } from "../../../components/feedback/Banner";
+import { getDate } from "../../../domain/dates";
+import { getEffectiveDueAt, type Task } from "../../../domain/tasks/task";
+import { useAppDispatch, useAppSelector } from "../../../hooks/storeHooks";
+import { useDiscardDialog } from "../../../hooks/useDiscardDialog";
+import { useI18n } from "../../../i18n/I18nContext";
+import { selectToday } from "../../../store/core/selectors";
+import { completeTask, reopenTask } from "../../../store/tasks/completionThunks";
+import { selectLatestCompletions } from "../../../store/tasks/selectors";
+import { SPACING } from "../../../theme/tokens";
+import { usePostponeActions, type TaskAction } from "../usePostponeActions";
+import { useDoseDetail } from "../useTaskDetails";
+
+interface OccurrenceActionsProps {
+  task: Task;
+  isDirty: boolean;
+  closeAfter: (isStored: Promise<boolean>) => void;
+}
+
+/** What can be done with the occurrence that the editor was opened on. Each action closes the editor. */
+export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActionsProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { t } = useI18n();
+  const askToDiscard = useDiscardDialog();
+  const today = useAppSelector(selectToday);
+  const latestCompletion = useAppSelector((state) => selectLatestCompletions(state).get(task.id));
+  const doseDetail = useDoseDetail(task);
+  // The second press of a double tap must meet the same occurrence as the first.
+  const [initialTask] = useState(task);
+  const postponeActions = usePostponeActions(initialTask);
+
+  const doneAction: TaskAction = {
+    label: t("tasks.actions.done"),
+    icon: "checkmark",
+    onPress: () => dispatch(completeTask({ taskId: task.id, dueAt: initialTask.dueAt })),
+  };
+  const endingCompletion = latestCompletion?.completedAt === task.completedAt ? latestCompletion : undefined;
+  const reopenAction: TaskAction = {
+    label: t("tasks.actions.reopen"),
+    icon: "arrow-undo-outline",
+    onPress: () => dispatch(reopenTask(task.id, endingCompletion?.id)),
+  };
+  const isLaterDose = task.category === "medicine" && getDate(getEffectiveDueAt(initialTask)) > today;
+  const openActions = isLaterDose ? postponeActions : [doneAction, ...postponeActions];
+
+  return (
+    <>
+      {doseDetail && <Banner tone="success" icon="checkmark-circle" message={doseDetail.text} />}
+      <View style={styles.actions}>
+        {(initialTask.status === "done" ? [reopenAction] : openActions).map(({ onPress, ...action }) => {
+          const runAction = (): void => closeAfter(onPress());
+          return (
+            <Button
+              key={action.label}
+              {...action}
+              variant="tonal"
+              onPress={isDirty ? () => askToDiscard(runAction) : runAction}
+              style={styles.action}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: "100%" },
+});
