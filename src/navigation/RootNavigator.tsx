@@ -7,6 +7,7 @@ import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
 import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
+import { ReminderHelpScreen } from "../screens/reminders/ReminderHelpScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
 import { TaskEditorScreen } from "../screens/tasks/editor/TaskEditorScreen";
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ReminderHelp" component={ReminderHelpScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -6,6 +6,8 @@ import { HomeScreen } from "../screens/home/HomeScreen";
 import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
 import { ShoppingScreen } from "../screens/shopping/ShoppingScreen";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
+import { useNotificationNavigation } from "../screens/reminders/useNotificationNavigation";
+import { usePermissionDialog } from "../screens/reminders/usePermissionDialog";
 import { selectMode } from "../store/core/selectors";
 import type { TabRoutes } from "../types/routes";
 import { TabBar } from "./TabBar";
@@ -26,6 +28,8 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 export function TabNavigator(): ReactNode {
   const mode = useAppSelector(selectMode);
   useCameraDraftRecovery();
+  useNotificationNavigation();
+  usePermissionDialog();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS_BY_MODE[mode].map((name) => {

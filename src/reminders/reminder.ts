@@ -25,10 +25,12 @@ export interface ReminderContext {
   ambiguityEnd: LocalDateTime;
 }
 
+export const DAY_MINUTES = 1440;
+/** Successive plans convert and format almost the same times, and `Intl` is slow on Android. */
+export const PLAN_CACHE_SIZE = 500;
 const MAX_CLOCK_SHIFT_MINUTES = 120;
 
-// Successive plans convert almost the same times.
-const toCachedTimestamp = weakMapMemoize(toTimestamp);
+const toCachedTimestamp = weakMapMemoize(toTimestamp, { maxSize: PLAN_CACHE_SIZE });
 
 export function createReminderContext(now: ZonedTime, defaultReminderTime: LocalTime): ReminderContext {
   return {

@@ -5,13 +5,13 @@ import { toLocalDateTime } from "../domain/timeZones";
 import { mergeByTime } from "./iterators";
 import {
   createTiming,
+  DAY_MINUTES,
   isUpcoming,
   type Reminder,
   type ReminderContext,
   type TaskReminderKind,
 } from "./reminder";
 
-const DAY_MINUTES = 1440;
 const REMIND_AGAIN_MINUTES = 30;
 const MIN_PERIOD_DAYS = { none: Infinity, daily: 1, weekly: 7, monthly: 28, yearly: 365 };
 
@@ -21,7 +21,7 @@ export interface TaskReminder extends Reminder<TaskReminderKind> {
 }
 
 /** Yields the upcoming reminders of `task`, earliest first. A repeating task may yield without end. */
-export function iterateTaskReminders(task: Task, context: ReminderContext): Iterator<TaskReminder> {
+export function iterateTaskReminders(task: Task, context: ReminderContext): IterableIterator<TaskReminder> {
   if (task.status === "done") {
     return [].values();
   }

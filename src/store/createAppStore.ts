@@ -1,12 +1,15 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 
 import { DataRepository } from "../persistence/storage/DataRepository";
+import { ReminderScheduler } from "../reminders/ReminderScheduler";
 import type { Services } from "../services/services";
 import { DataWriter } from "./core/DataWriter";
 import { addCoreListeners } from "./core/listeners";
 import { addLockListeners } from "./lock/listeners";
 import { addPhotoListeners } from "./photos/listeners";
 import { addRecentlyDeletedListeners } from "./recentlyDeleted/listeners";
+import { addReminderListeners } from "./reminders/listeners";
+import { selectPlanInput } from "./reminders/selectors";
 import { createRootReducer, type RootState } from "./rootReducer";
 import type { AppDispatch, StoreDependencies } from "./storeTypes";
 
@@ -18,6 +21,7 @@ export function createAppStore(services: Services): AppStore {
     services,
     repository,
     writer: new DataWriter(repository, () => store),
+    scheduler: new ReminderScheduler(services, () => selectPlanInput(store.getState())),
   };
 
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({
@@ -27,6 +31,7 @@ export function createAppStore(services: Services): AppStore {
   addLockListeners(startListening);
   addPhotoListeners(startListening);
   addRecentlyDeletedListeners(startListening);
+  addReminderListeners(startListening);
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(services),

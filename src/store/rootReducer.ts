@@ -10,6 +10,7 @@ import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
 import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
+import { reduceReminders, type ReminderState } from "./reminders/reminderState";
 import { reduceDoseQuestion, type DoseQuestion } from "./tasks/doseQuestionState";
 import { reduceTasks } from "./tasks/reduceTasks";
 import { reduceRecentlyDeleted } from "./recentlyDeleted/reduceRecentlyDeleted";
@@ -22,6 +23,7 @@ export interface RootState {
   notice: NoticeState;
   doseQuestion: DoseQuestion | null;
   lock: LockState;
+  reminders: ReminderState;
 }
 
 // These are plain functions because Immer would walk a whole collection on every change to it.
@@ -49,5 +51,6 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     notice: reduceNotice,
     doseQuestion: reduceDoseQuestion,
     lock: reduceLock,
+    reminders: reduceReminders,
   });
 }

@@ -8,6 +8,7 @@ import {
   setScreenReaderEnabled,
 } from "./core/deviceState";
 import { loadData } from "./core/thunks";
+import { watchNotificationResponses } from "./reminders/responseThunks";
 import type { AppThunk } from "./storeTypes";
 
 /** Loads the data and connects the store to the phone's events. Returns the function that disconnects it. */
@@ -16,6 +17,7 @@ export function startApp(): AppThunk<() => void> {
     const stopFunctions = [
       dispatch(watchClock()),
       dispatch(watchLifecycle()),
+      dispatch(watchNotificationResponses()),
       services.screenReader.subscribe((isEnabled) => dispatch(setScreenReaderEnabled(isEnabled))),
     ];
     void dispatch(loadData()).then(() => dispatch(removeOldExportFiles()));

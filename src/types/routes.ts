@@ -29,6 +29,7 @@ export type StackRoutes = {
   RecentlyDeleted: undefined;
 
   Settings: { section: "emergencyContact" } | undefined;
+  ReminderHelp: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

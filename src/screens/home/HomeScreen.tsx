@@ -6,6 +6,7 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { BackupBanner } from "../backup/BackupBanner";
+import { ReminderBanner } from "../reminders/ReminderBanner";
 import { TabScreen } from "../shared/TabScreen";
 import { ShoppingCard } from "../shopping/ShoppingCard";
 import { TasksCard } from "../tasks/TasksCard";
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
       overline={capitalizeText(formatDate(today, "weekdayDayMonth"))}
     >
       {mode === "simple" && <EmergencyCallButton />}
+      <ReminderBanner />
       <BackupBanner />
       <TasksCard />
       <ShoppingCard />

@@ -17,6 +17,7 @@ import { takeValues } from "../../reminders/iterators";
 import { createReminderContext, type Reminder, type ReminderContext } from "../../reminders/reminder";
 import { iterateTaskReminders } from "../../reminders/taskReminders";
 import { selectNow, selectSettings } from "../../store/core/selectors";
+import { selectNotificationPermission } from "../../store/reminders/selectors";
 
 /** The record as the editor would save it now. */
 type ReminderHintProps = { task: Task } | { document: DocumentSchedule } | { receipt: WarrantySchedule };
@@ -26,6 +27,7 @@ export function ReminderHint(draft: ReminderHintProps): ReactNode {
   const i18n = useI18n();
   const now = useAppSelector(selectNow);
   const defaultReminderTime = useAppSelector((state) => selectSettings(state).defaultReminderTime);
+  const permission = useAppSelector(selectNotificationPermission);
   if (!hasReminderSet(draft)) {
     return null;
   }
@@ -36,7 +38,14 @@ export function ReminderHint(draft: ReminderHintProps): ReactNode {
   if (!first) {
     return <Hint icon="notifications-off-outline" text={i18n.t("reminders.hint.passed")} color="warning" />;
   }
-  return <Hint icon="notifications-outline" text={describeTimes(first, second, getDate(now.local), i18n)} />;
+  return (
+    <>
+      <Hint icon="notifications-outline" text={describeTimes(first, second, getDate(now.local), i18n)} />
+      {(permission === "denied" || permission === "blocked") && (
+        <Hint icon="notifications-off-outline" text={i18n.t("reminders.hint.off")} color="warning" />
+      )}
+    </>
+  );
 }
 
 function hasReminderSet(draft: ReminderHintProps): boolean {

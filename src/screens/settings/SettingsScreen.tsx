@@ -12,6 +12,7 @@ import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import type { StackScreenProps } from "../../types/routes";
 import { BackupRows } from "../backup/BackupRows";
 import { RecentlyDeletedRow } from "../recentlyDeleted/RecentlyDeletedRow";
+import { RemindersSection } from "../reminders/RemindersSection";
 import { StackScreen } from "../shared/StackScreen";
 import { AboutSection } from "./AboutSection";
 import { EmergencyContactRow } from "./EmergencyContactRow";
@@ -46,6 +47,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
         </RowCard>
       </Section>
       <LookSection />
+      <RemindersSection />
       <Section title={t("settings.sections.data")}>
         <BackupRows />
         <RowCard>
