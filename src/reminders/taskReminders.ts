@@ -26,7 +26,7 @@ export function iterateTaskReminders(task: Task, context: ReminderContext): Iter
     return [].values();
   }
   const iterators = [iterateOccurrenceReminders(task, "due", 0, context)];
-  if (task.earlyReminderMinutes && !isEarlyReminderUnsafe(task, task.earlyReminderMinutes)) {
+  if (task.earlyReminderMinutes && !isEarlyReminderUnsafe(task)) {
     iterators.push(iterateOccurrenceReminders(task, "early", -task.earlyReminderMinutes, context));
   }
   if (task.remindAgain) {
@@ -39,10 +39,10 @@ export function iterateTaskReminders(task: Task, context: ReminderContext): Iter
 }
 
 /** A reminder of the next dose must not arrive at or before the time of the previous one. */
-function isEarlyReminderUnsafe(task: Task, leadMinutes: number): boolean {
+export function isEarlyReminderUnsafe(task: Task): boolean {
   const hasSeveralWeekdays = task.repeat === "weekly" && (task.repeatWeekdays?.length ?? 1) > 1;
   const minGapDays = hasSeveralWeekdays ? 1 : MIN_PERIOD_DAYS[task.repeat] * (task.repeatInterval ?? 1);
-  return task.category === "medicine" && leadMinutes >= minGapDays * DAY_MINUTES;
+  return task.category === "medicine" && (task.earlyReminderMinutes ?? 0) >= minGapDays * DAY_MINUTES;
 }
 
 function* iterateOccurrenceReminders(

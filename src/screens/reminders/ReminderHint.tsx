@@ -15,7 +15,7 @@ import {
 } from "../../reminders/expiryReminders";
 import { takeValues } from "../../reminders/iterators";
 import { createReminderContext, type Reminder, type ReminderContext } from "../../reminders/reminder";
-import { iterateTaskReminders } from "../../reminders/taskReminders";
+import { isEarlyReminderUnsafe, iterateTaskReminders } from "../../reminders/taskReminders";
 import { selectNow, selectSettings } from "../../store/core/selectors";
 import { selectNotificationPermission } from "../../store/reminders/selectors";
 
@@ -41,6 +41,9 @@ export function ReminderHint(draft: ReminderHintProps): ReactNode {
   return (
     <>
       <Hint icon="notifications-outline" text={describeTimes(first, second, getDate(now.local), i18n)} />
+      {"task" in draft && isEarlyReminderUnsafe(draft.task) && (
+        <Hint icon="information-circle-outline" text={i18n.t("reminders.hint.earlyOmitted")} />
+      )}
       {(permission === "denied" || permission === "blocked") && (
         <Hint icon="notifications-off-outline" text={i18n.t("reminders.hint.off")} color="warning" />
       )}

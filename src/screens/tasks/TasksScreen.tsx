@@ -5,6 +5,7 @@ import { Chip, ChipGroup } from "../../components/controls/Chip";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
+import { ReminderBanner } from "../reminders/ReminderBanner";
 import { TabScreen } from "../shared/TabScreen";
 import { CompletedTaskList } from "./CompletedTaskList";
 import { OpenTaskList } from "./OpenTaskList";
@@ -58,7 +59,15 @@ export function TasksScreen(): ReactNode {
       {filter === "completed" && hasTasks ? (
         <CompletedTaskList header={filterChips} />
       ) : (
-        <OpenTaskList header={filterChips} empty={emptyState} />
+        <OpenTaskList
+          header={
+            <>
+              <ReminderBanner />
+              {filterChips}
+            </>
+          }
+          empty={emptyState}
+        />
       )}
     </TabScreen>
   );

@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Erinnerung am %{date} um %{time}, dann um %{nextTime}.",
     thenOnDateAtTime: "Erinnerung am %{date} um %{time}, dann am %{nextDate} um %{nextTime}.",
     passed: "Keine Erinnerung: Der Zeitpunkt ist schon vorbei.",
+    earlyOmitted: "Die frühere Erinnerung entfällt, damit sie nicht mit der Einnahme davor verwechselt wird.",
     off: "Dein Handy zeigt sie erst, wenn du Erinnerungen in den Einstellungen einschaltest.",
   },
   actions: {

@@ -6,6 +6,7 @@ export const reminders = {
     thenAtTime: "Reminder on %{date} at %{time}, then at %{nextTime}.",
     thenOnDateAtTime: "Reminder on %{date} at %{time}, then on %{nextDate} at %{nextTime}.",
     passed: "No reminder: its time has already passed.",
+    earlyOmitted: "The earlier reminder is left out, so it can’t be mistaken for the dose before.",
     off: "Your phone won’t show it until you turn reminders on in Settings.",
   },
   actions: {

@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Recordatorio el %{date} a las %{time} y después a las %{nextTime}.",
     thenOnDateAtTime: "Recordatorio el %{date} a las %{time} y después el %{nextDate} a las %{nextTime}.",
     passed: "Sin recordatorio: su hora ya ha pasado.",
+    earlyOmitted: "Se omite el aviso previo para que no se confunda con la toma anterior.",
     off: "Tu teléfono no lo mostrará hasta que actives los recordatorios en Ajustes.",
   },
   actions: {

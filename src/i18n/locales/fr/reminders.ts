@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Rappel le %{date} à %{time}, puis à %{nextTime}.",
     thenOnDateAtTime: "Rappel le %{date} à %{time}, puis le %{nextDate} à %{nextTime}.",
     passed: "Pas de rappel : son heure est déjà passée.",
+    earlyOmitted: "Le rappel anticipé est omis, pour ne pas être confondu avec la prise précédente.",
     off: "Votre téléphone ne l’affichera qu’une fois les rappels activés dans les réglages.",
   },
   actions: {

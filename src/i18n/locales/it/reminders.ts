@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Promemoria: %{date} alle %{time}, poi alle %{nextTime}.",
     thenOnDateAtTime: "Promemoria: %{date} alle %{time}. Il successivo: %{nextDate} alle %{nextTime}.",
     passed: "Nessun promemoria: il suo orario è già passato.",
+    earlyOmitted: "Il promemoria anticipato viene omesso, per non confonderlo con la dose precedente.",
     off: "Il telefono lo mostrerà solo dopo che avrai attivato i promemoria nelle impostazioni.",
   },
   actions: {

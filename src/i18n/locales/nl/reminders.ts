@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Herinnering op %{date} om %{time}, daarna om %{nextTime}.",
     thenOnDateAtTime: "Herinnering op %{date} om %{time}, daarna op %{nextDate} om %{nextTime}.",
     passed: "Geen herinnering: het tijdstip is al voorbij.",
+    earlyOmitted: "De eerdere herinnering vervalt, zodat je die niet verwart met de dosis ervoor.",
     off: "Je telefoon toont die pas als je herinneringen aanzet bij Instellingen.",
   },
   actions: {

@@ -9,6 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Przypomnienie %{date} o %{time}, potem o %{nextTime}.",
     thenOnDateAtTime: "Przypomnienie %{date} o %{time}, potem %{nextDate} o %{nextTime}.",
     passed: "Bez przypomnienia: jego pora już minęła.",
+    earlyOmitted: "Wcześniejsze przypomnienie jest pomijane, aby nie pomylić go z poprzednią dawką.",
     off: "Telefon pokaże je dopiero po włączeniu przypomnień w ustawieniach.",
   },
   actions: {
