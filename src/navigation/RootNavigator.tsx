@@ -8,8 +8,11 @@ import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
 import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
 import { ReminderHelpScreen } from "../screens/reminders/ReminderHelpScreen";
+import { ReceiptEditorScreen } from "../screens/receipts/ReceiptEditorScreen";
+import { ReceiptsStackScreen } from "../screens/receipts/ReceiptsScreens";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
+import { SpendingStackScreen } from "../screens/spending/SpendingScreens";
 import { TaskEditorScreen } from "../screens/tasks/editor/TaskEditorScreen";
 import { useTheme } from "../theme/ThemeContext";
 import type { StackRoutes } from "../types/routes";
@@ -46,6 +49,9 @@ export function RootNavigator(): ReactNode {
             />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
+            <Stack.Screen name="ReceiptList" component={ReceiptsStackScreen} />
+            <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
+            <Stack.Screen name="SpendingOverview" component={SpendingStackScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ReminderHelp" component={ReminderHelpScreen} />

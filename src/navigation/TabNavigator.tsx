@@ -4,7 +4,9 @@ import type { ComponentType, ReactNode } from "react";
 import { useAppSelector } from "../hooks/storeHooks";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
+import { ReceiptsTabScreen } from "../screens/receipts/ReceiptsScreens";
 import { ShoppingScreen } from "../screens/shopping/ShoppingScreen";
+import { SpendingTabScreen } from "../screens/spending/SpendingScreens";
 import { TasksScreen } from "../screens/tasks/TasksScreen";
 import { useNotificationNavigation } from "../screens/reminders/useNotificationNavigation";
 import { usePermissionDialog } from "../screens/reminders/usePermissionDialog";
@@ -19,6 +21,8 @@ const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Home: HomeScreen,
   Tasks: TasksScreen,
   Shopping: ShoppingScreen,
+  Receipts: ReceiptsTabScreen,
+  Spending: SpendingTabScreen,
 };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {

@@ -20,6 +20,10 @@ export type StackRoutes = {
   /** `itemId` is scrolled into view, and `isNew` focuses the add bar. */
   ShoppingList: { listId: string; itemId?: string; isNew?: boolean };
 
+  /** The parameters are the initial filter. */
+  ReceiptList:
+    { category?: string; month?: string; currency?: string; hasActiveWarranty?: boolean } | undefined;
+  SpendingOverview: undefined;
   ReceiptEditor: { receiptId?: string } | undefined;
 
   DocumentEditor: { documentId?: string } | undefined;

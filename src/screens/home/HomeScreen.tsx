@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 
 import { getGreetingPeriod } from "../../domain/greeting";
+import { isModuleVisible } from "../../domain/modes";
 import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { BackupBanner } from "../backup/BackupBanner";
 import { ReminderBanner } from "../reminders/ReminderBanner";
+import { WarrantyCard } from "../receipts/WarrantyCard";
 import { TabScreen } from "../shared/TabScreen";
-import { ShoppingCard } from "../shopping/ShoppingCard";
 import { TasksCard } from "../tasks/TasksCard";
 import { EmergencyCallButton } from "./EmergencyCallButton";
+import { ShoppingAndSpending } from "./ShoppingAndSpending";
 
 export function HomeScreen(): ReactNode {
   const { t, formatDate } = useI18n();
@@ -27,7 +29,8 @@ export function HomeScreen(): ReactNode {
       <ReminderBanner />
       <BackupBanner />
       <TasksCard />
-      <ShoppingCard />
+      <ShoppingAndSpending />
+      {isModuleVisible(mode, "receipts") && <WarrantyCard />}
     </TabScreen>
   );
 }

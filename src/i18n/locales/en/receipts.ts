@@ -1,1 +1,71 @@
-export const receipts = {} as const;
+export const receipts = {
+  new: "New receipt",
+  add: "Add a receipt",
+  edit: "Edit receipt",
+  save: "Save receipt",
+  count: {
+    one: "%{count} receipt",
+    other: "%{count} receipts",
+  },
+  shop: "Shop",
+  shopRequired: "Add the name of the shop.",
+  useShop: "Use %{shop}",
+  category: "Category",
+  month: "Month",
+  categories: {
+    food: "Food",
+    household: "Household",
+    clothing: "Clothing",
+    electronics: "Electronics",
+    health: "Health",
+    transport: "Transport",
+    leisure: "Leisure",
+    other: "Other",
+  },
+  search: "Search shop or note",
+  filters: {
+    allCategories: "All categories",
+    allMonths: "All months",
+    allCurrencies: "All currencies",
+    warrantyActive: "Warranty active",
+  },
+  empty: {
+    title: "No receipts yet",
+    message: "Keep a photo of each one, and it’s there when you need the warranty.",
+  },
+  noResults: {
+    title: "No receipts match",
+    message: "Try another word, or fewer filters.",
+    action: "Show all receipts",
+  },
+  warranty: {
+    ends: "Warranty ends",
+    length: "Length of the warranty",
+    none: "None",
+    years: {
+      one: "%{count} year",
+      other: "%{count} years",
+    },
+    until: "Warranty until %{date}",
+    ended: "Warranty ended",
+    beforeDate: "Choose a day on or after the date of the receipt.",
+    remind: "Remind me %{days} days before",
+    remindDescription: "It then shows on Home too.",
+    ending: {
+      one: "%{count} warranty ends soon",
+      other: "%{count} warranties end soon",
+    },
+  },
+  export: {
+    label: "Export as CSV",
+    title: {
+      one: "Export %{count} receipt",
+      other: "Export %{count} receipts",
+    },
+    message: "What the list shows now becomes a CSV file for your spreadsheet. Photos aren’t included.",
+    share: "Share the file",
+    save: "Save to a folder",
+    saved: "The CSV file is saved",
+    failed: "The export didn’t work. Check that your phone has free space, then try again.",
+  },
+} as const;

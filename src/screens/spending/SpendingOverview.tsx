@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { Card } from "../../components/layout/Card";
+import { Row } from "../../components/lists/Row";
+import { useOverlay } from "../../components/overlays/OverlayHost";
+import { MonthSheet } from "../../components/pickers/MonthSheet";
+import { PeriodStepper } from "../../components/pickers/PeriodStepper";
+import { CurrencySummaryCard } from "../../components/spending/CurrencySummaryCard";
+import { ProgressRow } from "../../components/spending/ProgressRow";
+import { shiftMonth, type YearMonth } from "../../domain/dates";
+import { capitalizeText } from "../../domain/text";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
+import { selectToday } from "../../store/core/selectors";
+import { selectBudgetStatus, selectCurrentMonth, selectMonthSummaries } from "../../store/spending/selectors";
+import { BudgetSheet } from "./BudgetSheet";
+import { describeBudget } from "./describeBudget";
+import { RecurringBills } from "./RecurringBills";
+
+export function SpendingOverview(): ReactNode {
+  const navigation = useNavigation();
+  const showOverlay = useOverlay();
+  const i18n = useI18n();
+  const { t, formatDate, formatMoney } = i18n;
+  const today = useAppSelector(selectToday);
+  const currentMonth = useAppSelector(selectCurrentMonth);
+  // Undefined stands for the current month, so that an open screen follows it into the next one.
+  const [otherMonth, setOtherMonth] = useState<YearMonth>();
+  const month = otherMonth ?? currentMonth;
+  const summaries = useAppSelector((state) => selectMonthSummaries(state, month));
+  const budgetStatus = useAppSelector((state) => selectBudgetStatus(state, month));
+  const monthTitle = capitalizeText(formatDate(month, "monthYear"));
+
+  const selectMonth = (newMonth: YearMonth): void =>
+    setOtherMonth(newMonth === currentMonth ? undefined : newMonth);
+  const editBudget = (): void => void showOverlay(<BudgetSheet budget={budgetStatus?.budget} />);
+  const chooseMonth = (): void => {
+    showOverlay(
+      <MonthSheet
+        title={t("receipts.month")}
+        value={month}
+        today={today}
+        onChange={selectMonth}
+        resetAction={{ label: t("spending.thisMonth"), onPress: () => selectMonth(currentMonth) }}
+      />,
+    );
+  };
+
+  return (
+    <>
+      <PeriodStepper
+        title={monthTitle}
+        titleAccessibleName={t("spending.chooseMonth", { month: monthTitle })}
+        onPressTitle={chooseMonth}
+        onStep={(direction) => selectMonth(shiftMonth(month, direction))}
+      />
+      {budgetStatus && (
+        <Card>
+          <ProgressRow
+            icon={budgetStatus.isExceeded ? "alert-circle-outline" : "wallet-outline"}
+            label={t("spending.budget.label")}
+            value={formatMoney(budgetStatus.budget)}
+            description={describeBudget(budgetStatus, i18n)}
+            fraction={budgetStatus.spentFraction}
+            tone={budgetStatus.isExceeded ? "warning" : "primary"}
+            onPress={editBudget}
+          />
+        </Card>
+      )}
+      {summaries.map((summary, index) => (
+        <CurrencySummaryCard
+          key={summary.total.currency}
+          summary={summary}
+          isFirst={index === 0}
+          onSelectMonth={selectMonth}
+          onOpenCategory={(category) =>
+            navigation.navigate("ReceiptList", { category, month, currency: summary.total.currency })
+          }
+        />
+      ))}
+      {summaries.length === 0 && (
+        <EmptyState
+          illustration="spending"
+          title={t("spending.empty.title")}
+          message={t("spending.empty.message")}
+        />
+      )}
+      <RecurringBills />
+      {!budgetStatus && (
+        <Card>
+          <Row icon="wallet-outline" label={t("spending.budget.set")} onPress={editBudget} />
+        </Card>
+      )}
+    </>
+  );
+}
