@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
+import { DocumentEditorScreen } from "../screens/documents/DocumentEditorScreen";
+import { DocumentRenewalScreen } from "../screens/documents/DocumentRenewalScreen";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
 import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
@@ -47,6 +49,8 @@ export function RootNavigator(): ReactNode {
               component={TaskEditorScreen}
               getId={({ params }) => params?.taskId}
             />
+            <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+            <Stack.Screen name="DocumentRenewal" component={DocumentRenewalScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="ReceiptList" component={ReceiptsStackScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigat
 import type { ComponentType, ReactNode } from "react";
 
 import { useAppSelector } from "../hooks/storeHooks";
+import { DocumentsScreen } from "../screens/documents/DocumentsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { useCameraDraftRecovery } from "../screens/photos/useCameraDraftRecovery";
 import { ReceiptsTabScreen } from "../screens/receipts/ReceiptsScreens";
@@ -23,6 +24,7 @@ const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Shopping: ShoppingScreen,
   Receipts: ReceiptsTabScreen,
   Spending: SpendingTabScreen,
+  Documents: DocumentsScreen,
 };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {

@@ -8,6 +8,7 @@ import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceS
 import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
+import { reduceDocuments } from "./documents/reduceDocuments";
 import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
 import { reduceReminders, type ReminderState } from "./reminders/reminderState";
@@ -32,6 +33,7 @@ const DATA_REDUCERS: ((data: AppData, action: Action) => AppData)[] = [
   reduceTasks,
   reduceShopping,
   reduceRecentlyDeleted,
+  reduceDocuments,
   reduceReceipts,
 ];
 

@@ -27,6 +27,7 @@ export type StackRoutes = {
   ReceiptEditor: { receiptId?: string } | undefined;
 
   DocumentEditor: { documentId?: string } | undefined;
+  DocumentRenewal: { documentId: string };
   PhotoViewer: { path: string; title: string; isDocument: boolean };
 
   Search: undefined;

@@ -9,6 +9,7 @@ import { selectMode, selectNow, selectToday } from "../../store/core/selectors";
 import { BackupBanner } from "../backup/BackupBanner";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { WarrantyCard } from "../receipts/WarrantyCard";
+import { DocumentsHomeCard } from "../documents/DocumentsHomeCard";
 import { TabScreen } from "../shared/TabScreen";
 import { TasksCard } from "../tasks/TasksCard";
 import { EmergencyCallButton } from "./EmergencyCallButton";
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
       <TasksCard />
       <ShoppingAndSpending />
       {isModuleVisible(mode, "receipts") && <WarrantyCard />}
+      {isModuleVisible(mode, "documents") && <DocumentsHomeCard />}
     </TabScreen>
   );
 }

@@ -6,6 +6,7 @@ import { Section } from "../../components/layout/SectionLabel";
 import { SwitchRow } from "../../components/lists/Row";
 import { CurrencyRow } from "../../components/money/CurrencySheet";
 import { ChoiceRow } from "../../components/overlays/ChoiceSheet";
+import { isModuleVisible } from "../../domain/modes";
 import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
 import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
@@ -13,6 +14,7 @@ import type { StackScreenProps } from "../../types/routes";
 import { BackupRows } from "../backup/BackupRows";
 import { RecentlyDeletedRow } from "../recentlyDeleted/RecentlyDeletedRow";
 import { RemindersSection } from "../reminders/RemindersSection";
+import { LockDocumentsRow } from "../lock/LockDocumentsRow";
 import { StackScreen } from "../shared/StackScreen";
 import { AboutSection } from "./AboutSection";
 import { EmergencyContactRow } from "./EmergencyContactRow";
@@ -58,6 +60,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
             isOn={settings.confirmDelete}
             onChange={(confirmDelete) => changeSettings({ confirmDelete })}
           />
+          {(isModuleVisible(settings.mode, "documents") || settings.lockDocuments) && <LockDocumentsRow />}
         </RowCard>
       </Section>
       <AboutSection />

@@ -3,7 +3,7 @@ import type { lock as english } from "../en/lock";
 
 export const lock: Translation<typeof english> = {
   prompt: "Dokumente entsperren",
-  promptFailed: "Dein Telefon konnte nicht prüfen, ob du es bist. Versuch es noch einmal.",
+  promptFailed: "Dein Handy konnte nicht prüfen, ob du es bist. Versuch es noch einmal.",
   unlock: "Entsperren",
   title: "Deine Dokumente sind gesperrt",
   message: "Öffne sie mit Gesicht, Fingerabdruck oder Code.",
@@ -12,8 +12,8 @@ export const lock: Translation<typeof english> = {
     description: "Mit Gesicht, Fingerabdruck oder Code",
   },
   noPasscode: {
-    title: "Dein Telefon braucht zuerst einen Code",
+    title: "Dein Handy braucht zuerst einen Code",
     message:
-      "Nidelo nutzt die Displaysperre deines Telefons. Richte sie in den Einstellungen des Telefons ein und komm dann zurück.",
+      "Nidelo nutzt die Displaysperre deines Handys. Richte sie in den Einstellungen des Handys ein und komm dann zurück.",
   },
 };

@@ -11,17 +11,17 @@ export const photos: Translation<typeof english> = {
   remove: "Entfernen",
   adding: "Foto wird hinzugefügt …",
   missing: "Dieses Foto fehlt",
-  missingMessage: "Es ist nicht mehr auf diesem Telefon. Geh zurück, um ein neues hinzuzufügen.",
+  missingMessage: "Es ist nicht mehr auf diesem Handy. Geh zurück, um ein neues hinzuzufügen.",
   shareFailed: "Das Foto ließ sich nicht teilen. Versuch es noch einmal.",
   openSettings: "Einstellungen öffnen",
   failures: {
     cameraDenied:
-      "Nidelo darf die Kamera nicht nutzen. Du kannst das in den Einstellungen des Telefons erlauben oder ein Foto auswählen.",
+      "Nidelo darf die Kamera nicht nutzen. Du kannst das in den Einstellungen des Handys erlauben oder ein Foto auswählen.",
     galleryDenied:
-      "Nidelo darf deine Fotos nicht öffnen. Du kannst das in den Einstellungen des Telefons erlauben.",
+      "Nidelo darf deine Fotos nicht öffnen. Du kannst das in den Einstellungen des Handys erlauben.",
     cameraFailed: "Die Kamera hat gerade nicht funktioniert. Versuch es noch einmal oder wähle ein Foto aus.",
     galleryFailed: "Das Foto ließ sich nicht öffnen. Versuch es noch einmal oder nimm ein neues auf.",
     importFailed:
-      "Das Foto ließ sich nicht hinzufügen. Prüfe, ob dein Telefon freien Speicher hat, oder nimm ein anderes.",
+      "Das Foto ließ sich nicht hinzufügen. Prüfe, ob dein Handy freien Speicher hat, oder nimm ein anderes.",
   },
 };

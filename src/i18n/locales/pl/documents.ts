@@ -1,4 +1,82 @@
 import type { Translation } from "../../translationTypes";
 import type { documents as english } from "../en/documents";
 
-export const documents: Translation<typeof english> = {};
+export const documents: Translation<typeof english> = {
+  new: "Nowy dokument",
+  needsALook: "Do sprawdzenia",
+  allInOrder: "Wszystko w porządku",
+  nextExpiry: "Najbliższy termin to %{date}.",
+  moreToCheck: {
+    one: "Jeszcze %{count} do sprawdzenia",
+    few: "Jeszcze %{count} do sprawdzenia",
+    many: "Jeszcze %{count} do sprawdzenia",
+    other: "Jeszcze %{count} do sprawdzenia",
+  },
+  noExpiry: "Bezterminowo",
+  ended: "Termin minął %{date}",
+  lastDay: "Dziś ostatni dzień",
+  daysLeft: {
+    one: "Został %{count} dzień",
+    few: "Zostały %{count} dni",
+    many: "Zostało %{count} dni",
+    other: "Zostało %{count} dnia",
+  },
+  numberEndsIn: "numer z końcówką %{suffix}",
+  statuses: {
+    valid: "Ważny",
+    expiresSoon: "Wkrótce wygasa",
+    expired: "Nieważny",
+  },
+  types: {
+    passport: "Paszport",
+    id_card: "Dowód osobisty",
+    driving_licence: "Prawo jazdy",
+    insurance: "Ubezpieczenie",
+    vehicle: "Pojazd",
+    health: "Zdrowie",
+    contract: "Umowa",
+    other: "Inny",
+  },
+  empty: {
+    title: "Dokumenty w jednym miejscu",
+    message: "Dodaj paszport, prawo jazdy lub polisę, a Nidelo przypomni ci przed końcem ważności.",
+    action: "Dodaj dokument",
+  },
+  editor: {
+    heading: "Dokument",
+    save: "Zapisz dokument",
+    type: "Rodzaj",
+    title: "Nazwa",
+    titleMissing: "Wpisz nazwę albo wybierz rodzaj powyżej.",
+    number: "Numer",
+    show: "Pokaż",
+    showNumber: "Pokaż numer",
+    hide: "Ukryj",
+    hideNumber: "Ukryj numer",
+    expiry: "Data ważności",
+    inYears: {
+      one: "Za %{count} rok",
+      few: "Za %{count} lata",
+      many: "Za %{count} lat",
+      other: "Za %{count} roku",
+    },
+    lead: "Przypomnienie",
+    daysBefore: {
+      one: "%{count} dzień wcześniej",
+      few: "%{count} dni wcześniej",
+      many: "%{count} dni wcześniej",
+      other: "%{count} dnia wcześniej",
+    },
+    remindOnExpiry: "Przypomnij też w ostatnim dniu ważności",
+    backPhoto: "Zdjęcie drugiej strony",
+  },
+  renewal: {
+    action: "Odnowiony",
+    description: "Zaktualizuj datę, numer i zdjęcie",
+    introduction: "Podaj nową datę dla dokumentu „%{title}”. Zmień numer i zdjęcie, jeśli też są nowe.",
+    expiry: "Nowa data ważności",
+    dateMissing: "Podaj nową datę ważności.",
+    datePassed: "Ta data już minęła. Sprawdź rok.",
+    saved: "Odnowiono: „%{title}”",
+  },
+};
