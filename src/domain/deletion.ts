@@ -33,7 +33,10 @@ function collectDeletedRecords(
 ): DeletedRecord[] {
   const idSet = new Set(ids);
   const isTarget = (record: { id: string }): boolean => idSet.has(record.id);
-  const wrapRecords = <Name extends DeletedRecord["collection"], Entry>(name: Name, records: Entry[]) =>
+  const wrapRecords = <Name extends DeletedRecord["collection"], Entry>(
+    name: Name,
+    records: Entry[],
+  ): (Omit<DeletedRecord, "collection" | "record"> & { collection: Name; record: Entry })[] =>
     records.map((record, index) => ({
       id: `${deletionId}:${name}:${index}`,
       deletionId,

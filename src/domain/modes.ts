@@ -1,10 +1,12 @@
 import type { Mode } from "./settings";
 
-export type Module = "tasks" | "shopping" | "receipts" | "documents";
+export const MODULES = ["tasks", "shopping", "receipts", "documents"] as const;
+
+export type Module = (typeof MODULES)[number];
 
 const MODULES_BY_MODE: Record<Mode, readonly Module[]> = {
   student: ["tasks", "shopping", "receipts"],
-  everyday: ["tasks", "shopping", "receipts", "documents"],
+  everyday: MODULES,
   simple: ["tasks", "shopping"],
 };
 

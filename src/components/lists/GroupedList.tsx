@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useMemo, type ReactNode, type Ref } from "react";
+import { useMemo, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../theme/ThemeContext";
@@ -77,7 +77,7 @@ export function GroupedList<Item extends { id: string }>({
     return hasSeparateCards || !neighbour || isSection(neighbour);
   };
 
-  const renderEntry = ({ item: entry, index }: { item: ListEntry<Item>; index: number }) => {
+  const renderEntry = ({ item: entry, index }: { item: ListEntry<Item>; index: number }): ReactElement => {
     if (isSection(entry)) {
       return (
         <View style={entry.label ? styles.label : styles.unlabelledSection}>
