@@ -12,6 +12,7 @@ import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDelete
 import { ReminderHelpScreen } from "../screens/reminders/ReminderHelpScreen";
 import { ReceiptEditorScreen } from "../screens/receipts/ReceiptEditorScreen";
 import { ReceiptsStackScreen } from "../screens/receipts/ReceiptsScreens";
+import { SearchScreen } from "../screens/search/SearchScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";
 import { SpendingStackScreen } from "../screens/spending/SpendingScreens";
@@ -56,6 +57,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ReceiptList" component={ReceiptsStackScreen} />
             <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
             <Stack.Screen name="SpendingOverview" component={SpendingStackScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ReminderHelp" component={ReminderHelpScreen} />

@@ -1,9 +1,8 @@
 import { putRecords, removeRecords, type AppData } from "../appData";
 import type { Instant } from "../dates";
 import { memoizeByRecord } from "../memoizeByRecord";
-import { createTextFilter } from "../search/textFilter";
 import { compareText } from "../text";
-import { getNameKey, type ItemHistoryEntry } from "./shoppingList";
+import { filterByName, getNameKey, type ItemHistoryEntry } from "./shoppingList";
 
 const MAX_HISTORY_LENGTH = 500;
 const MAX_SUGGESTION_COUNT = 8;
@@ -11,8 +10,6 @@ const MAX_SUGGESTION_COUNT = 8;
 interface NamedRecord {
   name: string;
 }
-
-const filterByName = createTextFilter<NamedRecord>((record) => [record.name]);
 
 // Suggestions are recomputed after each tick and keystroke, over every item of the list.
 const getCachedNameKey = memoizeByRecord((record: NamedRecord) => getNameKey(record.name));

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { instantSchema } from "../dates";
 import { idSchema } from "../fields";
+import { createTextFilter } from "../search/textFilter";
 import { collapseWhitespace } from "../text";
 
 export const MAX_LIST_NAME_LENGTH = 60;
@@ -50,6 +51,8 @@ export interface ListProgress {
 export function getNameKey(name: string): string {
   return collapseWhitespace(name).normalize("NFC").toLowerCase();
 }
+
+export const filterByName = createTextFilter<{ name: string }>((record) => [record.name]);
 
 export function getNextSortOrder(sortedRecords: readonly { sortOrder: number }[]): number {
   return (sortedRecords.at(-1)?.sortOrder ?? -1) + 1;

@@ -10,10 +10,17 @@ interface StackScreenProps extends Omit<ScreenProps, "header" | "hasTabBar"> {
   /** A small title in the bar. Most screens start their content with a `ScreenTitle` instead. */
   title?: string;
   headerActions?: readonly IconAction[];
+  /** Fills the bar in place of `title`. */
+  headerContent?: ReactNode;
 }
 
 /** A screen above the tabs, with a back button. */
-export function StackScreen({ title, headerActions, ...screenProps }: StackScreenProps): ReactNode {
+export function StackScreen({
+  title,
+  headerActions,
+  headerContent,
+  ...screenProps
+}: StackScreenProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useI18n();
   const backAction: IconAction = {
@@ -24,7 +31,14 @@ export function StackScreen({ title, headerActions, ...screenProps }: StackScree
   return (
     <Screen
       {...screenProps}
-      header={<NavigationBar leadingAction={backAction} title={title} actions={headerActions} />}
+      header={
+        <NavigationBar
+          leadingAction={backAction}
+          title={title}
+          actions={headerActions}
+          trailing={headerContent}
+        />
+      }
     />
   );
 }

@@ -1,0 +1,58 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { memo, useEffect, useMemo, useRef, type ReactNode } from "react";
+import { shallowEqual } from "react-redux";
+
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { useAnnouncement } from "../../components/feedback/useAnnouncement";
+import { GroupedList, type ListEntry } from "../../components/lists/GroupedList";
+import { isModuleVisible } from "../../domain/modes";
+import { searchRecords } from "../../domain/search/searchRecords";
+import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
+import { selectMode } from "../../store/core/selectors";
+import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectSearchableRecords } from "../../store/search/selectors";
+import { SPACING } from "../../theme/tokens";
+import { useRowHold } from "../tasks/useRowHold";
+import type { SearchResult } from "./searchResult";
+import { SearchResultRow } from "./SearchResultRow";
+import { useResultSections } from "./useResultSections";
+
+/** Memoised, so that a keystroke renders none of it before `query` follows. */
+export const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
+  const { t } = useI18n();
+  const hasDocuments = useAppSelector((state) => isModuleVisible(selectMode(state), "documents"));
+  const areDocumentsCovered = useAppSelector(selectAreDocumentsCovered);
+  const records = useAppSelector(selectSearchableRecords, shallowEqual);
+  const { shownValue: shownRecords, heldIds, holdRow } = useRowHold(records);
+  const matches = useMemo(() => searchRecords(shownRecords, query), [query, shownRecords]);
+  const hasQuery = query !== "";
+  const sections = useResultSections(matches, query, hasQuery && hasDocuments && areDocumentsCovered);
+  const matchCount = Object.values(matches).reduce((count, found) => count + found.length, 0);
+  const listRef = useRef<FlashListRef<ListEntry<SearchResult>>>(null);
+
+  useAnnouncement(hasQuery ? t("search.resultCount", { count: matchCount }) : undefined);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  const firstUseMessage = t(
+    hasDocuments ? "search.firstUse.messageWithDocuments" : "search.firstUse.message",
+  );
+  return (
+    <GroupedList
+      ref={listRef}
+      sections={sections}
+      renderItem={(result) => <SearchResultRow result={result} heldIds={heldIds} onHold={holdRow} />}
+      dividerInset={SPACING.lg}
+      keyboardDismissMode="interactive"
+      header={
+        matchCount === 0 && (
+          <EmptyState
+            illustration="search"
+            title={t(hasQuery ? "search.noResults.title" : "search.firstUse.title")}
+            message={hasQuery ? t("search.noResults.message") : firstUseMessage}
+          />
+        )
+      }
+    />
+  );
+});
