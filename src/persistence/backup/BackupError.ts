@@ -43,8 +43,12 @@ export class BackupError extends Error {
 }
 
 /** Returns `error` if it already names a reason, and otherwise wraps it in `reason`. */
-export function toBackupError(error: unknown, reason: BackupFailureReason): BackupError {
-  return error instanceof BackupError ? error : new BackupError(reason, undefined, { cause: error });
+export function toBackupError(
+  error: unknown,
+  reason: BackupFailureReason,
+  location?: RecordLocation,
+): BackupError {
+  return error instanceof BackupError ? error : new BackupError(reason, location, { cause: error });
 }
 
 /** Resolves like `promise`, and rejects with a `BackupError` only. */

@@ -37,7 +37,7 @@ export class BackupParser {
   private readonly recordsById = mapCollections(() => new Map<string, RecordTypes[BackupCollectionName]>());
   private readonly pendingPhotos: ParsedPhoto[] = [];
   private hasFormat = false;
-  private version?: unknown;
+  private version?: number;
   private createdAt?: Instant;
   private settings?: Settings;
   private recordCount = 0;
@@ -52,7 +52,9 @@ export class BackupParser {
     try {
       this.scanner.write(chunk);
     } catch (error) {
-      throw toBackupError(error, this.hasFormat ? "damaged" : "notBackup");
+      throw this.hasFormat
+        ? toBackupError(error, "damaged", this.scanner.getLocation())
+        : toBackupError(error, "notBackup");
     }
     return this.pendingPhotos.splice(0);
   }
@@ -78,7 +80,7 @@ export class BackupParser {
     if (field === "format") {
       this.setFormat(value);
     } else if (field === "version") {
-      this.version = value;
+      this.version = Number(value);
     } else if (field === "createdAt") {
       this.createdAt = instantSchema.safeParse(normalizeInstant(String(value), this.context.timeZone)).data;
     } else if (field === "settings") {
@@ -89,7 +91,7 @@ export class BackupParser {
       this.addPhoto(String(key), value);
     }
 
-    if (this.hasFormat && typeof this.version === "number" && this.version > BACKUP_VERSION) {
+    if (this.hasFormat && this.version !== undefined && this.version > BACKUP_VERSION) {
       throw new BackupError("newerVersion");
     }
     if (this.hasFormat && this.version === BACKUP_VERSION && this.recordError) {

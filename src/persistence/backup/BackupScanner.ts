@@ -1,7 +1,7 @@
 import { JSONParser, TokenType, type ParsedTokenInfo } from "@streamparser/json";
 
 import { BACKUP_COLLECTION_NAMES, isBackupCollectionName } from "../../domain/backup/backupContents";
-import { BackupError } from "./BackupError";
+import { BackupError, type RecordLocation } from "./BackupError";
 import { MAX_NESTING_DEPTH, MAX_PHOTO_BYTES, MAX_RECORD_BYTES } from "./backupFormat";
 
 const STRING_BUFFER_BYTES = 64 * 1024;
@@ -51,6 +51,14 @@ export class BackupScanner {
     if (this.bytesSinceToken > MAX_TOKEN_BYTES) {
       throw this.createSizeError();
     }
+  }
+
+  /** Returns the record that the parser is inside, if any. */
+  getLocation(): RecordLocation | undefined {
+    const isInsideRecord = this.depth > 2;
+    return isInsideRecord && isBackupCollectionName(this.field)
+      ? { section: this.field, index: this.recordIndex }
+      : undefined;
   }
 
   private checkToken(tokenInfo: ParsedTokenInfo): void {
@@ -107,9 +115,6 @@ export class BackupScanner {
   }
 
   private createSizeError(): BackupError {
-    if (isBackupCollectionName(this.field)) {
-      return new BackupError("recordTooLarge", { section: this.field, index: this.recordIndex });
-    }
-    return new BackupError(this.field === "photos" ? "photoTooLarge" : "recordTooLarge");
+    return new BackupError(this.field === "photos" ? "photoTooLarge" : "recordTooLarge", this.getLocation());
   }
 }

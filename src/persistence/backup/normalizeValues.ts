@@ -56,15 +56,25 @@ const DATE_NORMALIZERS = new Map<string, Normalizer>([
   ["updatedAt", normalizeInstant],
 ]);
 
+const toLowerCase: Normalizer = (text) => text.toLowerCase();
+
+const NORMALIZERS = new Map<string, Normalizer>([
+  ...DATE_NORMALIZERS,
+  ...["category", "language", "mode", "repeat", "status", "theme", "type"].map(
+    (field) => [field, toLowerCase] as const,
+  ),
+  ["currency", (text) => text.toUpperCase()],
+]);
+
 export function isDateField(field: string): boolean {
   return DATE_NORMALIZERS.has(field);
 }
 
-/** Drops the fields that are `null` or an empty date, and rewrites dates and times. */
+/** Drops the fields that are `null` or an empty date, and rewrites dates, times and codes. Free text stays as it is. */
 export function normalizeFields(record: object, timeZone: string): Record<string, unknown> {
   return Object.fromEntries(
     Object.entries(record).flatMap(([field, value]) => {
-      const normalize = DATE_NORMALIZERS.get(field);
+      const normalize = NORMALIZERS.get(field);
       if (value === null || (normalize && value === "")) {
         return [];
       }

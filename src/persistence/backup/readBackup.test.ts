@@ -57,6 +57,8 @@ describe("the form of the file", () => {
     ["createdAt", "2027-01-01T08:00:05Z", "2027-01-01T08:00:05.000Z"],
     ["createdAt", "2027-01-01T08:00:05.123456-03:30", "2027-01-01T11:30:05.123Z"],
     ["createdAt", "2027-01-01T08:00", "2027-01-01T07:00:00.000Z"],
+    ["status", " Open ", "open"],
+    ["title", " Open ", " Open "],
     ["notificationId", "stale-1", task.id],
   ])("%s %j is read as %j", async (field, value, expected) => {
     expect((await readTask({ [field]: value }))[field]).toBe(expected);
@@ -170,6 +172,15 @@ describe("refusals", () => {
     ],
   ])("%s locates the record (%#)", async (reason, overrides, location) => {
     await expect(readText(buildBackupText(overrides))).rejects.toMatchObject({ reason, location });
+  });
+
+  test("invalid JSON inside a record locates the record", async () => {
+    await expect(
+      readText(validText.replace('"amountMinor":1000', '"amountMinor":NaN')),
+    ).rejects.toMatchObject({
+      reason: "damaged",
+      location: { section: "receipts", index: 0 },
+    });
   });
 
   test("a refusal after the photos leaves no photo and no open file", async () => {
