@@ -2,6 +2,7 @@ import type { AppData } from "../src/domain/appData";
 import { createDefaultSettings } from "../src/domain/settings";
 import { toZonedTime } from "../src/domain/timeZones";
 import { DataRepository } from "../src/persistence/storage/DataRepository";
+import { INDEX_KEY } from "../src/persistence/storage/storageFormat";
 import { getDeviceState, resetDeviceState, updateDeviceState } from "./deviceState";
 import type { PreviewApi } from "./previewApi";
 import { createSampleData } from "./sampleData";
@@ -53,6 +54,8 @@ export function createPreviewApi(startApp: PreviewApi["startApp"]): PreviewApi {
     setAppStatus,
     listPhotoPaths: photoStorage.listPaths,
     storeData,
+    setStorageIndex: (text) =>
+      text === null ? storage.multiRemove([INDEX_KEY]) : storage.setItem(INDEX_KEY, text),
     loadSampleData,
     async reset() {
       await clearData();

@@ -17,6 +17,8 @@ export interface PreviewApi {
   listPhotoPaths(): Promise<string[]>;
   /** Replaces the stored data, which the app reads at its next start. `hasPhotos` draws each referenced photo. */
   storeData(data: AppData, hasPhotos?: boolean): Promise<void>;
+  /** Overwrites the storage index, or with null removes it, so that the next start leads to recovery. */
+  setStorageIndex(text: string | null): Promise<void>;
   /** Replaces the stored data with the sample data, and reloads the page. */
   loadSampleData(): Promise<void>;
   /** Returns to a fresh install, and reloads the page. */
