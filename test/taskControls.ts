@@ -1,0 +1,55 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { advanceTimers, openTab, pressButton, pressControl, submitText, typeText } from "./renderApp";
+
+/** Outlasts the hold of a ticked row in every mode, and not the snackbar. */
+export function waitForRowHold(): Promise<void> {
+  return advanceTimers(1600);
+}
+
+/** Returns the row of a task. Its accessible name is the title and then the details. */
+export function getTaskRow(title: string) {
+  return screen.getByRole("button", { name: new RegExp(`^${title}, `) });
+}
+
+export async function tickTask(title: string): Promise<void> {
+  await pressControl("checkbox", title);
+  await waitForRowHold();
+}
+
+/** Runs what a swipe runs, as a screen reader does. The browser tests make real swipes. */
+export async function runRowAction(title: string, label: string): Promise<void> {
+  const row = getTaskRow(title);
+  const action = row.props.accessibilityActions.find(
+    (candidate: { label: string }) => candidate.label === label,
+  );
+  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: action.name } });
+  await waitForRowHold();
+}
+
+export async function openTask(title: string): Promise<void> {
+  fireEvent.press(getTaskRow(title));
+  await advanceTimers();
+}
+
+/** Opens the editor from an empty Tasks tab. */
+export async function startFirstTask(title: string): Promise<void> {
+  await openTab("Tasks");
+  await pressButton("Add your first task");
+  await typeText("What needs doing?", title);
+}
+
+export async function pickDate(rowName: RegExp, date: string): Promise<void> {
+  await pressButton(rowName);
+  await submitText("Type a date", date);
+}
+
+export async function pickTime(rowName: RegExp, time: string): Promise<void> {
+  await pressButton(rowName);
+  await submitText("Type a time", time);
+}
+
+export async function pickOption(rowName: RegExp, option: string): Promise<void> {
+  await pressButton(rowName);
+  await pressControl("radio", option);
+}
