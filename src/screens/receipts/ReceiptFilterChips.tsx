@@ -1,7 +1,7 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
 
 import { Chip, ChipGroup } from "../../components/controls/Chip";
+import { ChipRow } from "../../components/controls/ChipRow";
 import { ChoiceSheet } from "../../components/overlays/ChoiceSheet";
 import { useOverlay } from "../../components/overlays/OverlayHost";
 import { MonthSheet } from "../../components/pickers/MonthSheet";
@@ -16,7 +16,6 @@ import { useI18n } from "../../i18n/I18nContext";
 import { selectToday } from "../../store/core/selectors";
 import { selectDefaultCurrency, selectReceipts } from "../../store/receipts/selectors";
 import { useTheme } from "../../theme/ThemeContext";
-import { SPACING } from "../../theme/tokens";
 
 interface ReceiptFilterChipsProps {
   filter: ReceiptFilter;
@@ -30,6 +29,8 @@ export function ReceiptFilterChips({ filter, onChange }: ReceiptFilterChipsProps
   const receipts = useAppSelector(selectReceipts);
   const defaultCurrency = useAppSelector(selectDefaultCurrency);
   const today = useAppSelector(selectToday);
+  // A filter that the user did not set here must not start out of sight.
+  const [isInitiallyFiltered] = useState(() => Object.values(filter).some(Boolean));
 
   const chooseCategory = (): void => {
     const options = RECEIPT_CATEGORIES.map((value) => ({
@@ -103,20 +104,7 @@ export function ReceiptFilterChips({ filter, onChange }: ReceiptFilterChipsProps
     </>
   );
 
-  // A filter that is on must not be scrolled out of sight.
-  return isStacked || filter.currency || filter.hasActiveWarranty ? (
-    <ChipGroup>{chips}</ChipGroup>
-  ) : (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return isStacked || isInitiallyFiltered ? <ChipGroup>{chips}</ChipGroup> : <ChipRow>{chips}</ChipRow>;
 }
 
 interface DropdownChipProps {
@@ -136,8 +124,3 @@ function DropdownChip({ name, value, onPress }: DropdownChipProps): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SPACING.lg },
-  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Chip } from "../../components/controls/Chip";
+import { ChipRow } from "../../components/controls/ChipRow";
 import { suggestNames } from "../../domain/shopping/itemHistory";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
@@ -25,13 +26,7 @@ export function SuggestionChips({ listId, query, onSelect }: SuggestionChipsProp
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow style={styles.row}>
       {names.map((name) => (
         <Chip
           key={name}
@@ -41,12 +36,10 @@ export function SuggestionChips({ listId, query, onSelect }: SuggestionChipsProp
           onPress={() => onSelect(name)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  // The chips scroll past the footer's padding, to the edges of the screen.
-  scrollView: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { marginVertical: -SPACING.xs },
 });
