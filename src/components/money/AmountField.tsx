@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { formatAmountInput } from "../../domain/money/numberInput";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { Chip } from "../controls/Chip";
@@ -21,7 +20,7 @@ export function AmountField({
   onChangeCurrency,
   ...fieldProps
 }: AmountFieldProps): ReactNode {
-  const { t, language } = useI18n();
+  const { t } = useI18n();
   const { isStacked } = useTheme();
   const showOverlay = useOverlay();
   return (
@@ -29,7 +28,6 @@ export function AmountField({
       label={label ?? t("money.amount")}
       variant={isStacked ? "cardTitle" : "title"}
       inputMode="decimal"
-      placeholder={formatAmountInput({ amountMinor: 0, currency }, language)}
       {...fieldProps}
       trailing={
         <Chip

@@ -78,8 +78,8 @@ function describeWarranty(until: LocalDate, today: LocalDate, { t, formatDate }:
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 70, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 9 },
-  content: { flex: 1, gap: SPACING.xs },
+  row: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  content: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.xs },
   textsBesideAmount: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   texts: { flex: 1 },
 });

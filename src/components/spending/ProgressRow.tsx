@@ -65,7 +65,7 @@ export function ProgressRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: 10 },
+  row: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: 6 },
   labelAndValue: {
     flexDirection: "row",

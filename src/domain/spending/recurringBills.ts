@@ -1,6 +1,6 @@
 import type { LocalDate } from "../dates";
 import { sumByCurrency, type Money } from "../money/money";
-import type { Task } from "../tasks/task";
+import { canHaveCost, type Task } from "../tasks/task";
 
 const PERIODS_PER_YEAR = { daily: 365, weekly: 52, monthly: 12, yearly: 1 };
 
@@ -9,7 +9,7 @@ export interface RecurringTotal {
   billCount: number;
 }
 
-/** Returns what the open, repeating tasks with a cost add up to in an average month, per currency. */
+/** Returns what the open, repeating bills and subscriptions add up to in an average month, per currency. */
 export function sumRecurringBills(
   tasks: readonly Task[],
   today: LocalDate,
@@ -25,7 +25,13 @@ export function sumRecurringBills(
 /** The result has a fraction of a minor unit, so that only the total is rounded. */
 function getMonthlyCost(task: Task, today: LocalDate): Money | undefined {
   const { cost, repeat, repeatUntil = today, repeatInterval = 1 } = task;
-  if (!cost || repeat === "none" || task.status === "done" || repeatUntil < today) {
+  if (
+    !cost ||
+    !canHaveCost(task.category) ||
+    repeat === "none" ||
+    task.status === "done" ||
+    repeatUntil < today
+  ) {
     return undefined;
   }
   const occurrencesPerPeriod =

@@ -113,6 +113,7 @@ describe("sumRecurringBills", () => {
 
   test.each([
     { repeat: "none" },
+    { repeat: "monthly", category: "home" },
     { repeat: "monthly", cost: undefined },
     { repeat: "monthly", status: "done" },
     { repeat: "monthly", repeatUntil: "2027-01-12" },

@@ -3,25 +3,32 @@ import { StyleSheet, View } from "react-native";
 
 import { isModuleVisible } from "../../domain/modes";
 import { useAppSelector } from "../../hooks/storeHooks";
+import { useI18n } from "../../i18n/I18nContext";
 import { selectMode } from "../../store/core/selectors";
-import { selectHasSpendingThisMonth } from "../../store/spending/selectors";
+import { selectCurrentMonth, selectHasSpendingThisMonth } from "../../store/spending/selectors";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { ShoppingCard } from "../shopping/ShoppingCard";
 import { SpendingCard } from "../spending/SpendingCard";
 
-/** At text scale 1. Below it, a title such as "Boodschappen" no longer fits a card of half the width. */
-const MIN_SIDE_BY_SIDE_WIDTH = 375;
+// A title needs about this much per character at text scale 1, beside its icon, chevron and padding.
+const TITLE_CHARACTER_WIDTH = 10.5;
+const TITLE_MARGIN_WIDTH = 84;
 
-/** The two cards share a row when there is room and neither shows its empty prompt. */
+/** The two cards share a row when their titles fit and neither shows its empty prompt. */
 export function ShoppingAndSpending(): ReactNode {
   const { contentWidth, textScale } = useTheme();
+  const { t, formatDate } = useI18n();
   const isSpendingVisible = useAppSelector((state) => isModuleVisible(selectMode(state), "receipts"));
   const areBothFilled = useAppSelector(
     (state) => state.data.lists.length > 0 && selectHasSpendingThisMonth(state),
   );
-  const isSideBySide =
-    isSpendingVisible && areBothFilled && contentWidth / textScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const month = useAppSelector(selectCurrentMonth);
+
+  const titleLength = Math.max(t("common.modules.shopping").length, formatDate(month, "month").length);
+  const halfWidth = (contentWidth - 2 * SPACING.lg - SPACING.md) / 2;
+  const doTitlesFit = titleLength * TITLE_CHARACTER_WIDTH * textScale + TITLE_MARGIN_WIDTH <= halfWidth;
+  const isSideBySide = isSpendingVisible && areBothFilled && doTitlesFit;
 
   return (
     <View style={[styles.cards, isSideBySide && styles.row]}>

@@ -27,6 +27,7 @@ import {
   parseReceiptDraft,
   type ReceiptDraft,
 } from "./receiptDraft";
+import { ShopSuggestions } from "./ShopSuggestions";
 
 export function ReceiptEditorScreen({ route }: StackScreenProps<"ReceiptEditor">): ReactNode {
   const dispatch = useAppDispatch();
@@ -56,7 +57,6 @@ export function ReceiptEditorScreen({ route }: StackScreenProps<"ReceiptEditor">
       dispatch(commitAction(saveReceipt({ id: storedReceipt?.id ?? services.generateId(), ...fields }))),
   });
   const { draft, updateDraft } = form;
-  const shopSuggestions = suggestShops(shopIndex, draft.shop);
   const selectedCategory = getDraftCategory(draft, shopIndex);
 
   return (
@@ -83,19 +83,7 @@ export function ReceiptEditorScreen({ route }: StackScreenProps<"ReceiptEditor">
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {shopSuggestions.length > 0 && (
-        <ChipGroup>
-          {shopSuggestions.map(({ id, shop, category }) => (
-            <Chip
-              key={id}
-              icon="time-outline"
-              label={shop}
-              accessibleName={t("receipts.useShop", { shop })}
-              onPress={() => updateDraft({ shop, category })}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <ShopSuggestions receipts={suggestShops(shopIndex, draft.shop)} onSelect={updateDraft} />
       <Section title={t("receipts.category")}>
         <ChipGroup radioGroupLabel={t("receipts.category")}>
           {RECEIPT_CATEGORIES.map((category) => (

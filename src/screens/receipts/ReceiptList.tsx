@@ -54,7 +54,11 @@ export function ReceiptList({ initialFilter = {} }: { initialFilter?: ReceiptFil
         <View style={styles.searchField}>
           <SearchField label={t("receipts.search")} value={typedQuery} onChangeText={setTypedQuery} />
         </View>
-        {matches.length > 0 && <ExportButton receipts={matches} />}
+        {matches.length > 0 && (
+          <View style={styles.exportButton}>
+            <ExportButton receipts={matches} />
+          </View>
+        )}
       </View>
       <ReceiptFilterChips filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />
     </>
@@ -106,4 +110,6 @@ function createMonthSections(
 const styles = StyleSheet.create({
   searchRow: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   searchField: { flex: 1 },
+  // Lines the icon up with the last one in the header.
+  exportButton: { marginRight: -SPACING.sm },
 });
