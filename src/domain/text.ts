@@ -10,7 +10,11 @@ export function compareText(first: string, second: string): number {
 
 /** Removes case, accents and extra white space, so that "Straßencafé" matches "STRASSENCAFE". */
 export function normalizeForSearch(text: string): string {
-  return collapseWhitespace(deburr(text.toLowerCase().normalize("NFD")).replace(/[‘’]/g, "'"));
+  const lowerCaseText = collapseWhitespace(text).toLowerCase();
+  // Most text is ASCII, and skipping the rest for it shortens the first search over many records.
+  return /^[ -~]*$/.test(lowerCaseText)
+    ? lowerCaseText
+    : deburr(lowerCaseText.normalize("NFD")).replace(/[‘’]/g, "'");
 }
 
 /** Trims `text`, and replaces each run of white space with one space. */

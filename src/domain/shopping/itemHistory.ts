@@ -1,18 +1,10 @@
 import { putRecords, removeRecords, type AppData } from "../appData";
 import type { Instant } from "../dates";
-import { memoizeByRecord } from "../memoizeByRecord";
 import { compareText } from "../text";
-import { filterByName, getNameKey, type ItemHistoryEntry } from "./shoppingList";
+import { filterByName, getNameKey, type ItemHistoryEntry, type NamedRecord } from "./shoppingList";
 
 const MAX_HISTORY_LENGTH = 500;
 const MAX_SUGGESTION_COUNT = 8;
-
-interface NamedRecord {
-  name: string;
-}
-
-// Suggestions are recomputed after each tick and keystroke, over every item of the list.
-const getCachedNameKey = memoizeByRecord((record: NamedRecord) => getNameKey(record.name));
 
 /** Counts one use of each name. A name that is new to the history takes the `id` that comes with it. */
 export function recordNameUses(
@@ -20,10 +12,10 @@ export function recordNameUses(
   uses: readonly { id: string; name: string }[],
   usedAt: Instant,
 ): AppData {
-  const entryByKey = new Map(data.itemHistory.map((entry) => [getNameKey(entry.name), entry]));
+  const entryByKey = new Map(data.itemHistory.map((entry) => [getNameKey(entry), entry]));
   const changedEntryByKey = new Map<string, ItemHistoryEntry>();
   for (const { id, name } of uses) {
-    const key = getNameKey(name);
+    const key = getNameKey({ name });
     const entry = entryByKey.get(key) ?? { id, name, useCount: 0 };
     changedEntryByKey.set(key, { ...entry, useCount: entry.useCount + 1, lastUsedAt: usedAt });
   }
@@ -32,8 +24,8 @@ export function recordNameUses(
 
 /** Removes a name that was used only once, so that a corrected typing mistake is never suggested. */
 export function removeSingleNameUse(data: AppData, name: string): AppData {
-  const key = getNameKey(name);
-  const entry = data.itemHistory.find((other) => other.useCount === 1 && getNameKey(other.name) === key);
+  const key = getNameKey({ name });
+  const entry = data.itemHistory.find((other) => other.useCount === 1 && getNameKey(other) === key);
   return entry ? removeRecords(data, "itemHistory", [entry.id]) : data;
 }
 
@@ -43,10 +35,10 @@ export function suggestNames(
   query: string,
   listItems: readonly NamedRecord[],
 ): string[] {
-  const excludedNameKeys = new Set(listItems.map(getCachedNameKey));
+  const excludedNameKeys = new Set(listItems.map(getNameKey));
   const nameByKey = new Map<string, string>();
   for (const candidate of filterByName(candidates, query)) {
-    const key = getCachedNameKey(candidate);
+    const key = getNameKey(candidate);
     if (!excludedNameKeys.has(key) && !nameByKey.has(key)) {
       nameByKey.set(key, candidate.name);
     }

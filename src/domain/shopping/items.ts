@@ -1,5 +1,6 @@
 import { findRecord, putRecords, type AppData } from "../appData";
 import type { Instant } from "../dates";
+import { memoizeByRecord } from "../memoizeByRecord";
 import { recordNameUses, removeSingleNameUse } from "./itemHistory";
 import { getNameKey, getNextSortOrder, type ItemInput, type ShoppingItem } from "./shoppingList";
 import { getUnitKey } from "./units";
@@ -20,9 +21,9 @@ export interface ItemEdit {
 }
 
 /** Equal for two items that are one row of a list: the same name in the same unit. */
-export function getMergeKey({ name, unit }: ItemInput): string {
-  return `${getNameKey(name)}\n${unit ? getUnitKey(unit) : ""}`;
-}
+export const getMergeKey = memoizeByRecord(
+  (item: ItemInput) => `${getNameKey(item)}\n${getUnitKey(item.unit)}`,
+);
 
 /** Appends each input to the list, or merges it into the item that has its name and unit. */
 export function addItemsToList(data: AppData, { listId, inputs, addedAt }: ItemAddition): AppData {

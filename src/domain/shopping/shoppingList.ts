@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { instantSchema } from "../dates";
 import { idSchema } from "../fields";
+import { memoizeByRecord } from "../memoizeByRecord";
 import { createTextFilter } from "../search/textFilter";
 import { collapseWhitespace } from "../text";
 
@@ -42,17 +43,21 @@ export type ItemHistoryEntry = z.infer<typeof itemHistoryEntrySchema>;
 /** An item as it was typed or pasted. `quantity` is absent when the text had none. */
 export type ItemInput = Pick<ShoppingItem, "name" | "unit" | "checked"> & { quantity?: number };
 
+export interface NamedRecord {
+  name: string;
+}
+
 export interface ListProgress {
   checkedCount: number;
   itemCount: number;
 }
 
 /** Equal for names that differ only in case and spacing. Accents count: "pâte" is not "pâté". */
-export function getNameKey(name: string): string {
-  return collapseWhitespace(name).normalize("NFC").toLowerCase();
-}
+export const getNameKey = memoizeByRecord(({ name }: NamedRecord) =>
+  collapseWhitespace(name).normalize("NFC").toLowerCase(),
+);
 
-export const filterByName = createTextFilter<{ name: string }>((record) => [record.name]);
+export const filterByName = createTextFilter<NamedRecord>((record) => [record.name]);
 
 export function getNextSortOrder(sortedRecords: readonly { sortOrder: number }[]): number {
   return (sortedRecords.at(-1)?.sortOrder ?? -1) + 1;

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/controls/Button";
@@ -8,12 +9,15 @@ import { GroupedList } from "../../components/lists/GroupedList";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectVisibleDeletions } from "../../store/recentlyDeleted/selectors";
+import { useTheme } from "../../theme/ThemeContext";
+import { SPACING } from "../../theme/tokens";
 import { StackScreen } from "../shared/StackScreen";
 import { DeletionRow } from "./DeletionRow";
 import { useDeletionDialogs } from "./useDeletionDialogs";
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useI18n();
+  const { isStacked } = useTheme();
   const groups = useAppSelector(selectVisibleDeletions);
   const sections = useMemo(() => [{ key: "deletions", items: groups }], [groups]);
   const { openGroup, confirmPurge } = useDeletionDialogs();
@@ -35,12 +39,13 @@ export function RecentlyDeletedScreen(): ReactNode {
     >
       <GroupedList
         sections={sections}
+        dividerInset={isStacked ? SPACING.lg : undefined}
         renderItem={(group) => <DeletionRow group={group} onPress={openGroup} />}
         header={
           <>
             <ScreenTitle>{t("recentlyDeleted.title")}</ScreenTitle>
             {hasDeletions && (
-              <AppText variant="detail" color="textMuted">
+              <AppText variant="detail" color="textMuted" style={styles.explanation}>
                 {t("recentlyDeleted.explanation")}
               </AppText>
             )}
@@ -57,3 +62,7 @@ export function RecentlyDeletedScreen(): ReactNode {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { paddingBottom: SPACING.sm },
+});

@@ -8,7 +8,7 @@ import type { I18n } from "../../i18n/createI18n";
 
 export function getDeletionName({ t }: I18n, { target, targetCount }: DeletionGroup): string {
   const name = getTargetName(target);
-  return targetCount === 1 ? name : t("recentlyDeleted.nameAndMore", { name, count: targetCount - 1 });
+  return targetCount === 1 ? name : t("shopping.namesAndMore", { names: name, count: targetCount - 1 });
 }
 
 /** Returns the kind of record, with the amount of a receipt, since many share the name of their shop. */

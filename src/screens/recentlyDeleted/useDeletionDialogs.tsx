@@ -69,16 +69,17 @@ export function useDeletionDialogs(): DeletionDialogs {
               : getDeletionKind(i18n, group)
           }
           actions={[
-            {
-              label: t("recentlyDeleted.restore"),
-              icon: "arrow-undo-outline",
-              onPress: () => void dispatch(restoreGroup(group, name)),
-            },
+            // Listed first, so that a double tap on it cannot land on the button that confirms it.
             {
               label: t("recentlyDeleted.purge"),
               icon: "trash-outline",
               variant: "destructive",
               onPress: () => confirmPurge([group], t("recentlyDeleted.purgeQuestion", { name })),
+            },
+            {
+              label: t("recentlyDeleted.restore"),
+              icon: "arrow-undo-outline",
+              onPress: () => void dispatch(restoreGroup(group, name)),
             },
           ]}
         />,

@@ -36,6 +36,8 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
   const inputRef = useRef<TextInput>(null);
   const isBlank = text.trim() === "";
   const isButtonBelow = isSimple && isStacked;
+  // With the button below, a row of chips would leave no room for the list above the keyboard.
+  const hasSuggestions = !isButtonBelow && error === undefined && (isBlank || draftItem !== undefined);
   const idleBorderColor = isFocused ? colors.primary : colors.outline;
 
   usePreventRemove(!isBlank, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
@@ -48,7 +50,7 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
   return (
     <>
       {error !== undefined && <FieldError message={error} />}
-      {error === undefined && (isBlank || draftItem) && (
+      {hasSuggestions && (
         <SuggestionChips listId={listId} query={draftItem?.name ?? ""} onSelect={submitName} />
       )}
       <View style={[styles.bar, !isButtonBelow && styles.sideBySide]}>

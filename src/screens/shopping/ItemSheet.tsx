@@ -56,7 +56,7 @@ export function ItemSheet({ item, deleteItem }: ItemSheetProps): ReactNode {
   const close = useCloseOverlay();
   const i18n = useI18n();
   const { t } = i18n;
-  const { isStacked } = useTheme();
+  const isSideBySide = useTheme().textScale <= 1;
   const form = useForm<ItemDraft, ItemEdit["fields"]>({
     createDraft: () => ({
       name: item.name,
@@ -78,8 +78,8 @@ export function ItemSheet({ item, deleteItem }: ItemSheetProps): ReactNode {
             submitBehavior="submit"
             onSubmitEditing={() => form.focusField("quantity")}
           />
-          <View style={[styles.fields, !isStacked && styles.sideBySide]}>
-            <View style={!isStacked && styles.half}>
+          <View style={[styles.fields, isSideBySide && styles.sideBySide]}>
+            <View style={isSideBySide && styles.quantity}>
               <TextField
                 label={t("shopping.itemForm.quantity")}
                 {...form.bindTextField("quantity")}
@@ -88,7 +88,7 @@ export function ItemSheet({ item, deleteItem }: ItemSheetProps): ReactNode {
                 onSubmitEditing={submit}
               />
             </View>
-            <View style={!isStacked && styles.half}>
+            <View style={isSideBySide && styles.unit}>
               <TextField
                 label={t("shopping.itemForm.unit")}
                 {...form.bindTextField("unit")}
@@ -114,5 +114,6 @@ export function ItemSheet({ item, deleteItem }: ItemSheetProps): ReactNode {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
   sideBySide: { flexDirection: "row" },
-  half: { flex: 1 },
+  quantity: { flex: 3 },
+  unit: { flex: 2 },
 });

@@ -7,11 +7,14 @@ import { Touchable } from "../../components/controls/Touchable";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import type { ShoppingList } from "../../domain/shopping/shoppingList";
 import { SPACING, type TextVariant } from "../../theme/tokens";
+import { ItemPreview } from "./ItemPreview";
 import { useListProgress } from "./useListProgress";
 
 interface ListSummaryProps {
   list: ShoppingList;
   nameVariant: TextVariant;
+  /** Also names the first items that are still needed. */
+  hasPreview?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +22,7 @@ interface ListSummaryProps {
 export const ListSummary = memo(function ListSummary({
   list,
   nameVariant,
+  hasPreview = false,
   style,
 }: ListSummaryProps): ReactNode {
   const navigation = useNavigation();
@@ -39,6 +43,7 @@ export const ListSummary = memo(function ListSummary({
             {progress.text}
           </AppText>
         </View>
+        {hasPreview && <ItemPreview listId={list.id} />}
         <ProgressBar fraction={progress.fraction} />
       </View>
     </Touchable>

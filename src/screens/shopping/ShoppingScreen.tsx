@@ -38,7 +38,7 @@ export function ShoppingScreen(): ReactNode {
               onPress: () => openMenu(list),
             }}
           >
-            <ListSummary list={list} nameVariant="cardTitle" style={styles.summary} />
+            <ListSummary list={list} nameVariant="cardTitle" hasPreview style={styles.summary} />
           </RowWithAction>
         )}
         empty={

@@ -7,7 +7,11 @@ import { suggestNames } from "../../domain/shopping/itemHistory";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectListItems, selectSuggestionCandidates } from "../../store/shopping/selectors";
+import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
+
+/** Few enough to fit without a swipe. */
+const SIMPLE_CHIP_COUNT = 2;
 
 interface SuggestionChipsProps {
   listId: string;
@@ -19,6 +23,7 @@ interface SuggestionChipsProps {
 /** The user's own earlier items, most often used first. */
 export function SuggestionChips({ listId, query, onSelect }: SuggestionChipsProps): ReactNode {
   const { t } = useI18n();
+  const { isSimple } = useTheme();
   const candidates = useAppSelector(selectSuggestionCandidates);
   const listItems = useAppSelector((state) => selectListItems(state, listId));
   const names = useMemo(() => suggestNames(candidates, query, listItems), [candidates, listItems, query]);
@@ -27,7 +32,7 @@ export function SuggestionChips({ listId, query, onSelect }: SuggestionChipsProp
   }
   return (
     <ChipRow style={styles.row}>
-      {names.map((name) => (
+      {(isSimple ? names.slice(0, SIMPLE_CHIP_COUNT) : names).map((name) => (
         <Chip
           key={name}
           icon="add"

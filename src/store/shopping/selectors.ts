@@ -1,7 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { findRecord } from "../../domain/appData";
-import type { ListProgress, ShoppingItem, ShoppingList } from "../../domain/shopping/shoppingList";
+import type {
+  ListProgress,
+  NamedRecord,
+  ShoppingItem,
+  ShoppingList,
+} from "../../domain/shopping/shoppingList";
 import type { RootState } from "../rootReducer";
 
 const NO_ITEMS: readonly ShoppingItem[] = [];
@@ -39,5 +44,5 @@ export function selectListProgress(state: RootState, listId: string): ListProgre
 /** The history, most often used first, then the items that came with a backup that has no history. */
 export const selectSuggestionCandidates = createSelector(
   [(state: RootState) => state.data.itemHistory, (state: RootState) => state.data.items],
-  (history, items) => ([] as { name: string }[]).concat(history, items),
+  (history, items) => ([] as NamedRecord[]).concat(history, items),
 );

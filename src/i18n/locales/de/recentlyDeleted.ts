@@ -20,7 +20,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Dokument",
   },
   lockedDocument: "Gesperrtes Dokument",
-  nameAndMore: "%{name} und %{count} mehr",
   restore: "Zurückholen",
   restored: "„%{name}“ ist wieder da",
   restoredToList: "„%{name}“ ist wieder da, auf der Liste „%{listName}“",

@@ -13,6 +13,8 @@ export const shopping: Translation<typeof english> = {
     other: "%{count} weitere Listen",
   },
   progress: "%{checkedCount} von %{itemCount} abgehakt",
+  namesAndMore: "%{names} und %{count} mehr",
+  noItemsYet: "Noch leer",
   inBasket: "Im Korb",
   allInBasket: "Alles im Korb",
   noItems: {

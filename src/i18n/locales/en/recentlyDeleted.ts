@@ -17,7 +17,6 @@ export const recentlyDeleted = {
     documents: "Document",
   },
   lockedDocument: "Locked document",
-  nameAndMore: "%{name} and %{count} more",
   restore: "Bring back",
   restored: "“%{name}” is back",
   restoredToList: "“%{name}” is back, on the list “%{listName}”",

@@ -10,6 +10,8 @@ export const shopping = {
     other: "%{count} more lists",
   },
   progress: "%{checkedCount} of %{itemCount} ticked",
+  namesAndMore: "%{names} and %{count} more",
+  noItemsYet: "Nothing on it yet",
   inBasket: "In the basket",
   allInBasket: "All in the basket",
   noItems: {

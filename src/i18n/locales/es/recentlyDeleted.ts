@@ -20,7 +20,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Documento",
   },
   lockedDocument: "Documento bloqueado",
-  nameAndMore: "%{name} y %{count} más",
   restore: "Recuperar",
   restored: "Se ha recuperado «%{name}»",
   restoredToList: "Se ha recuperado «%{name}» en la lista «%{listName}»",

@@ -13,6 +13,8 @@ export const shopping: Translation<typeof english> = {
     other: "%{count} listas más",
   },
   progress: "Marcados: %{checkedCount} de %{itemCount}",
+  namesAndMore: "%{names} y %{count} más",
+  noItemsYet: "Aún está vacía",
   inBasket: "En la cesta",
   allInBasket: "Todo en la cesta",
   noItems: {

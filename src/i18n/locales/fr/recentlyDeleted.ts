@@ -20,7 +20,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Document",
   },
   lockedDocument: "Document verrouillé",
-  nameAndMore: "%{name} et %{count} de plus",
   restore: "Récupérer",
   restored: "Récupéré : « %{name} »",
   restoredToList: "Récupéré dans la liste « %{listName} » : « %{name} »",

@@ -13,6 +13,8 @@ export const shopping: Translation<typeof english> = {
     other: "%{count} autres listes",
   },
   progress: "Cochés : %{checkedCount} sur %{itemCount}",
+  namesAndMore: "%{names} et %{count} de plus",
+  noItemsYet: "Encore vide",
   inBasket: "Dans le panier",
   allInBasket: "Tout est dans le panier",
   noItems: {

@@ -20,7 +20,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Documento",
   },
   lockedDocument: "Documento bloccato",
-  nameAndMore: "%{name} e %{count} in più",
   restore: "Recupera",
   restored: "Hai recuperato «%{name}»",
   restoredToList: "Hai recuperato «%{name}» nella lista «%{listName}»",

@@ -13,6 +13,8 @@ export const shopping: Translation<typeof english> = {
     other: "Altre %{count} liste",
   },
   progress: "Spuntati: %{checkedCount} su %{itemCount}",
+  namesAndMore: "%{names} e %{count} in più",
+  noItemsYet: "Ancora vuota",
   inBasket: "Nel carrello",
   allInBasket: "Tutto nel carrello",
   noItems: {

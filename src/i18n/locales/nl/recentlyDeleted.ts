@@ -20,7 +20,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Document",
   },
   lockedDocument: "Vergrendeld document",
-  nameAndMore: "%{name} en nog %{count}",
   restore: "Terugzetten",
   restored: "‘%{name}’ is terug",
   restoredToList: "‘%{name}’ is terug, op de lijst ‘%{listName}’",

@@ -13,6 +13,8 @@ export const shopping: Translation<typeof english> = {
     other: "Nog %{count} lijsten",
   },
   progress: "%{checkedCount} van %{itemCount} afgevinkt",
+  namesAndMore: "%{names} en nog %{count}",
+  noItemsYet: "Nog leeg",
   inBasket: "In het mandje",
   allInBasket: "Alles in het mandje",
   noItems: {

@@ -22,7 +22,6 @@ export const recentlyDeleted: Translation<typeof english> = {
     documents: "Dokument",
   },
   lockedDocument: "Zablokowany dokument",
-  nameAndMore: "%{name} i jeszcze %{count}",
   restore: "Przywróć",
   restored: "Przywrócono „%{name}”",
   restoredToList: "Przywrócono „%{name}” na listę „%{listName}”",

@@ -15,6 +15,8 @@ export const shopping: Translation<typeof english> = {
     other: "Jeszcze %{count} listy",
   },
   progress: "Odhaczono %{checkedCount} z %{itemCount}",
+  namesAndMore: "%{names} i jeszcze %{count}",
+  noItemsYet: "Jeszcze pusta",
   inBasket: "W koszyku",
   allInBasket: "Wszystko w koszyku",
   noItems: {
