@@ -15,7 +15,6 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectToday } from "../../store/core/selectors";
 import { selectDefaultCurrency, selectReceipts } from "../../store/receipts/selectors";
-import { useTheme } from "../../theme/ThemeContext";
 
 interface ReceiptFilterChipsProps {
   filter: ReceiptFilter;
@@ -24,7 +23,6 @@ interface ReceiptFilterChipsProps {
 
 export function ReceiptFilterChips({ filter, onChange }: ReceiptFilterChipsProps): ReactNode {
   const { t, language, formatDate } = useI18n();
-  const { isStacked } = useTheme();
   const showOverlay = useOverlay();
   const receipts = useAppSelector(selectReceipts);
   const defaultCurrency = useAppSelector(selectDefaultCurrency);
@@ -104,7 +102,7 @@ export function ReceiptFilterChips({ filter, onChange }: ReceiptFilterChipsProps
     </>
   );
 
-  return isStacked || isInitiallyFiltered ? <ChipGroup>{chips}</ChipGroup> : <ChipRow>{chips}</ChipRow>;
+  return isInitiallyFiltered ? <ChipGroup>{chips}</ChipGroup> : <ChipRow>{chips}</ChipRow>;
 }
 
 interface DropdownChipProps {
