@@ -65,6 +65,13 @@ export class PreviewApp {
     await this.page.clock.fastForward(toTimestamp(time, this.timeZone) - currentTimestamp);
   }
 
+  /** Sends the app to the background, and brings it back at `time`. */
+  async leaveAppUntil(time: LocalDateTime) {
+    await this.setPageHidden(true);
+    await this.advanceClockTo(time);
+    await this.setPageHidden(false);
+  }
+
   listNotifications() {
     return this.page.evaluate(() => window.preview.listNotifications());
   }
@@ -86,6 +93,13 @@ export class PreviewApp {
       return createSampleData(toZonedTime(timestamp, this.timeZone));
     }
     return data === "empty" ? buildData() : data;
+  }
+
+  private setPageHidden(isHidden: boolean) {
+    return this.page.evaluate((value) => {
+      Object.defineProperty(document, "hidden", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }, isHidden);
   }
 
   private waitUntilStarted() {

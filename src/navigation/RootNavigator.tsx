@@ -50,7 +50,11 @@ export function RootNavigator(): ReactNode {
               component={TaskEditorScreen}
               getId={({ params }) => params?.taskId}
             />
-            <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+            <Stack.Screen
+              name="DocumentEditor"
+              component={DocumentEditorScreen}
+              getId={({ params }) => params?.documentId}
+            />
             <Stack.Screen name="DocumentRenewal" component={DocumentRenewalScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />

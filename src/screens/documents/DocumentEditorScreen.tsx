@@ -27,7 +27,7 @@ import {
   type DocumentDraft,
 } from "./documentDraft";
 import { DocumentNumberField } from "./DocumentNumberField";
-import { DocumentTypeChips } from "./DocumentTypeChips";
+import { DocumentTypeField } from "./DocumentTypeField";
 import { ExpiryField } from "./ExpiryField";
 import { useOriginalDocument } from "./useOriginalDocument";
 
@@ -64,12 +64,13 @@ export function DocumentEditorScreen({ navigation, route }: StackScreenProps<"Do
         {isExpiring && (
           <Banner
             {...getStatusChip(original, today, i18n)}
-            message={describeExpiryBriefly(original, today, i18n)}
+            message={`${describeExpiryBriefly(original, today, i18n)}\n${t("documents.renewal.question")}`}
             actions={[renewAction]}
           />
         )}
         <PhotoField {...form.bindPhotoField("photoPath")} isDocument />
-        <DocumentTypeChips
+        <DocumentTypeField
+          isNewDocument={isNew}
           value={draft.type}
           onChange={(type) => updateDraft(applyDocumentType(draft, type, t))}
         />

@@ -14,6 +14,7 @@ export function UnlockRow(): ReactNode {
       icon="lock-closed-outline"
       label={t("lock.unlock")}
       description={t("lock.title")}
+      color="primary"
       hasChevron={false}
       onPress={() => void dispatch(unlockDocuments())}
     />

@@ -60,6 +60,7 @@ export const documents = {
     backPhoto: "Photo of the back",
   },
   renewal: {
+    question: "Already have the new one?",
     action: "Renewed",
     description: "Enter the new date, number and photo",
     introduction: "Add the new date for “%{title}”. Change the number and photo if they are new too.",

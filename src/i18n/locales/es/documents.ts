@@ -63,6 +63,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Foto del reverso",
   },
   renewal: {
+    question: "¿Ya tienes el nuevo?",
     action: "Renovado",
     description: "Actualiza la fecha, el número y la foto",
     introduction: "Añade la nueva fecha de «%{title}». Cambia el número y la foto si también son nuevos.",

@@ -63,6 +63,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Photo du verso",
   },
   renewal: {
+    question: "Vous avez déjà le nouveau ?",
     action: "Renouvelé",
     description: "Mettre à jour la date, le numéro et la photo",
     introduction:

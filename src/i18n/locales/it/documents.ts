@@ -63,6 +63,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Foto del retro",
   },
   renewal: {
+    question: "Hai già quello nuovo?",
     action: "Rinnovato",
     description: "Aggiorna data, numero e foto",
     introduction: "Inserisci la nuova data per «%{title}». Cambia numero e foto, se sono nuovi anche quelli.",

@@ -63,6 +63,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Foto van de achterkant",
   },
   renewal: {
+    question: "Heb je al een nieuwe?",
     action: "Verlengd",
     description: "Werk de datum, het nummer en de foto bij",
     introduction:

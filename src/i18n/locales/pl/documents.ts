@@ -71,6 +71,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Zdjęcie drugiej strony",
   },
   renewal: {
+    question: "Masz już nowy?",
     action: "Odnowiony",
     description: "Zaktualizuj datę, numer i zdjęcie",
     introduction: "Podaj nową datę dla dokumentu „%{title}”. Zmień numer i zdjęcie, jeśli też są nowe.",

@@ -1,0 +1,142 @@
+import { buildData, buildDocument } from "../../test/builders";
+import type { Scene, SceneContext } from "../support/scene";
+
+const LOCKED = { settings: { lockDocuments: true }, device: { authenticationResult: "failed" } } as const;
+
+const MANY_EXPIRING = buildData({
+  documents: [
+    buildDocument({
+      type: "health",
+      title: "European health insurance card for the whole family, issued before the move",
+      number: "80276001011234567890",
+      expiresOn: "2027-03-09",
+    }),
+    buildDocument({ type: "vehicle", title: "Vehicle inspection", expiresOn: "2027-03-10" }),
+    buildDocument({ type: "id_card", title: "ID card", number: "123", expiresOn: "2025-11-30" }),
+    buildDocument({ type: "other", title: "Library card", expiresOn: "2027-01-31" }),
+    buildDocument({ type: "insurance", title: "Travel insurance", expiresOn: "2027-08-01" }),
+  ],
+});
+
+async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openTab({ page, t }: SceneContext): Promise<void> {
+  await page.getByRole("tab", { name: t("common.modules.documents") }).click();
+  await page.getByRole("heading", { name: t("common.modules.documents"), exact: true }).waitFor();
+}
+
+async function openNewDocument(context: SceneContext): Promise<void> {
+  await openTab(context);
+  await pressButton(context, context.t("documents.new"));
+  await context.page.getByRole("heading", { name: context.t("documents.new") }).waitFor();
+}
+
+async function openDocument(context: SceneContext, title: string): Promise<void> {
+  await openTab(context);
+  await pressButton(context, new RegExp(`^${title},`));
+  await context.page.getByRole("button", { name: context.t("documents.editor.save") }).waitFor();
+}
+
+async function openViewer(context: SceneContext): Promise<void> {
+  await openDocument(context, "Passport");
+  await pressButton(context, context.t("photos.view"));
+  await context.page.getByRole("heading", { name: context.t("photos.photo"), exact: true }).waitFor();
+}
+
+async function openRenewal(context: SceneContext): Promise<void> {
+  await openDocument(context, "Passport");
+  await pressButton(context, context.t("documents.renewal.action"));
+  await context.page.getByRole("heading", { name: context.t("documents.renewal.action") }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: "list", open: openTab },
+  { name: "list-edge-cases", data: MANY_EXPIRING, open: openTab },
+  { name: "empty", data: "empty", open: openTab },
+  { name: "locked", ...LOCKED, open: openTab },
+  { name: "home-expiring", data: MANY_EXPIRING, isTall: true },
+  {
+    name: "home-all-in-order",
+    data: buildData({ documents: [buildDocument({ expiresOn: "2033-06-14" })] }),
+    isTall: true,
+  },
+  { name: "home-locked", ...LOCKED, isTall: true },
+  { name: "editor-new", isTall: true, open: openNewDocument },
+  {
+    name: "editor-errors",
+    device: { cameraPermission: "denied" },
+    isTall: true,
+    async open(context) {
+      await openNewDocument(context);
+      await pressButton(context, context.t("photos.take"));
+      await context.page.getByText(context.t("photos.failures.cameraDenied")).waitFor();
+      await pressButton(context, context.t("documents.editor.save"));
+      await context.page.getByText(context.t("documents.editor.titleMissing")).waitFor();
+    },
+  },
+  {
+    name: "editor-expiring",
+    isTall: true,
+    open: (context) => openDocument(context, "Passport"),
+  },
+  { name: "editor-both-sides", isTall: true, open: (context) => openDocument(context, "Driving licence") },
+  {
+    name: "editor-lead",
+    async open(context) {
+      await openDocument(context, "Passport");
+      await pressButton(context, new RegExp(`^${context.t("documents.editor.lead")},`));
+      await context.page.getByRole("dialog").waitFor();
+    },
+  },
+  {
+    name: "editor-locked",
+    settings: { lockDocuments: true },
+    async open(context) {
+      await openTab(context);
+      await pressButton(context, context.t("lock.unlock"));
+      await openDocument(context, "Passport");
+      await context.app.leaveAppUntil("2027-03-09T10:00");
+      await context.page.getByRole("dialog", { name: context.t("lock.title") }).waitFor();
+    },
+  },
+  {
+    name: "lock-no-passcode",
+    device: { authenticationResult: "unavailable" },
+    async open(context) {
+      await pressButton(context, context.t("common.settings"));
+      await context.page.getByRole("switch", { name: context.t("lock.setting.label") }).click();
+      await context.page.getByRole("dialog").waitFor();
+    },
+  },
+  { name: "renewal", open: openRenewal },
+  {
+    name: "renewal-error",
+    async open(context) {
+      await openRenewal(context);
+      await pressButton(context, context.t("documents.editor.save"));
+      await context.page.getByText(context.t("documents.renewal.dateMissing")).waitFor();
+    },
+  },
+  {
+    name: "photo-busy",
+    async open(context) {
+      await openNewDocument(context);
+      const fileChooser = context.page.waitForEvent("filechooser");
+      await pressButton(context, context.t("photos.choose"));
+      await fileChooser;
+    },
+  },
+  {
+    name: "photo-replace",
+    async open(context) {
+      await openDocument(context, "Passport");
+      await pressButton(context, context.t("photos.replace"));
+      await context.page.getByRole("dialog").waitFor();
+    },
+  },
+  { name: "photo-missing", hasPhotos: false, open: (context) => openDocument(context, "Passport") },
+  { name: "viewer", open: openViewer },
+  { name: "viewer-missing", hasPhotos: false, open: openViewer },
+];

@@ -1,0 +1,125 @@
+import type { FakeServices } from "../../../test/fakes/createFakeServices";
+import { flushPromises, startStore } from "../../../test/startStore";
+import { createInstall } from "../../../test/storedData";
+import { MINUTE_MS } from "../../domain/dates";
+import { updateSettings } from "../core/actions";
+import { selectAreDocumentsCovered } from "./selectors";
+import { authenticateUser, runWithSystemUi, unlockDocuments } from "./thunks";
+
+async function startWithLock({ lockDocuments = true, hasPasscode = true } = {}) {
+  const services = await createInstall({ data: { settings: { lockDocuments } } });
+  services.deviceLock.setHasPasscode(hasPasscode);
+  const store = await startStore(services);
+  return { services, store, isCovered: () => selectAreDocumentsCovered(store.getState()) };
+}
+
+async function startUnlocked() {
+  const app = await startWithLock();
+  app.services.deviceLock.queueResult("succeeded");
+  await app.store.dispatch(unlockDocuments());
+  return app;
+}
+
+function leaveAppFor({ lifecycle, clock }: FakeServices, durationMs: number) {
+  lifecycle.emit("inactive");
+  lifecycle.emit("background");
+  clock.advanceBy(durationMs);
+  lifecycle.emit("active");
+}
+
+test("with the lock off, unlocking succeeds without a prompt", async () => {
+  const { services, store } = await startWithLock({ lockDocuments: false });
+
+  expect(await store.dispatch(unlockDocuments())).toBe(true);
+  expect(services.deviceLock.promptMessages).toEqual([]);
+});
+
+test("authenticateUser prompts although the settings have the lock off", async () => {
+  const { store } = await startWithLock({ lockDocuments: false });
+
+  expect(await store.dispatch(authenticateUser())).toBe(false);
+});
+
+test("a cancelled prompt keeps documents covered", async () => {
+  const { store, isCovered } = await startWithLock();
+
+  expect(await store.dispatch(unlockDocuments())).toBe(false);
+  expect(isCovered()).toBe(true);
+});
+
+test("a prompt that rejects keeps documents covered and shows an error", async () => {
+  const { services, store, isCovered } = await startWithLock();
+  jest.spyOn(services.deviceLock, "authenticate").mockRejectedValue(new Error("No activity"));
+
+  expect(await store.dispatch(unlockDocuments())).toBe(false);
+  expect(isCovered()).toBe(true);
+  expect(store.getState().notice.content?.isError).toBe(true);
+});
+
+test("unlocked documents need no second prompt", async () => {
+  const { services, store } = await startUnlocked();
+
+  expect(await store.dispatch(unlockDocuments())).toBe(true);
+  expect(services.deviceLock.promptMessages).toHaveLength(1);
+});
+
+test("a phone with no passcode shows no cover", async () => {
+  const { isCovered } = await startWithLock({ hasPasscode: false });
+
+  expect(isCovered()).toBe(false);
+});
+
+test("a passcode that is removed while documents are covered locks nobody out", async () => {
+  const { services, store } = await startWithLock();
+  services.deviceLock.setHasPasscode(false);
+
+  expect(await store.dispatch(unlockDocuments())).toBe(true);
+});
+
+test.each([
+  [MINUTE_MS, false],
+  [MINUTE_MS + 1, true],
+  [-MINUTE_MS, true],
+])("after the clock moves %i ms in the background, isCovered is %s", async (durationMs, expected) => {
+  const { services, isCovered } = await startUnlocked();
+
+  leaveAppFor(services, durationMs);
+
+  expect(isCovered()).toBe(expected);
+});
+
+test.each([
+  [10, false],
+  [16, true],
+])("after %i minutes in the camera, isCovered is %s", async (minuteCount, expected) => {
+  const { services, store, isCovered } = await startUnlocked();
+
+  // Android delivers the camera's result before the app is active again.
+  await store.dispatch(runWithSystemUi(async () => services.lifecycle.emit("background")));
+  services.clock.advanceBy(minuteCount * MINUTE_MS);
+  services.lifecycle.emit("active");
+
+  expect(isCovered()).toBe(expected);
+});
+
+test("the time spent in the prompt does not relock", async () => {
+  const { services, store, isCovered } = await startWithLock();
+  services.deviceLock.queueResult("succeeded");
+
+  services.lifecycle.emit("inactive");
+  services.clock.advanceBy(5 * MINUTE_MS);
+  await store.dispatch(unlockDocuments());
+  services.lifecycle.emit("active");
+
+  expect(isCovered()).toBe(false);
+});
+
+test("the app switcher is protected exactly while the lock is on", async () => {
+  const { services, store } = await startWithLock();
+  expect(services.deviceLock.isAppSwitcherProtected).toBe(true);
+
+  store.dispatch(updateSettings({ lockDocuments: false }));
+  await flushPromises();
+
+  expect(services.deviceLock.isAppSwitcherProtected).toBe(false);
+});
