@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { buildData, buildDocument } from "../../test/builders";
 import type { Scene, SceneContext } from "../support/scene";
 
@@ -81,7 +83,35 @@ export const scenes: Scene[] = [
     isTall: true,
     open: (context) => openDocument(context, "Passport"),
   },
-  { name: "editor-both-sides", isTall: true, open: (context) => openDocument(context, "Driving licence") },
+  {
+    name: "editor-both-sides",
+    data: buildData({
+      documents: [
+        buildDocument({
+          type: "driving_licence",
+          title: "Driving licence",
+          expiresOn: "2033-06-14",
+          remindOnExpiry: true,
+          photoPath: "photos/sample-licence-front.jpg",
+          backPhotoPath: "photos/sample-licence-back.jpg",
+        }),
+      ],
+    }),
+    isTall: true,
+    open: (context) => openDocument(context, "Driving licence"),
+  },
+  {
+    name: "editor-from-notification",
+    modes: ["simple"],
+    data: buildData({ documents: [buildDocument({ number: "C01X04821", expiresOn: "2027-06-01" })] }),
+    isTall: true,
+    async open({ page, app, t }) {
+      await expect.poll(() => app.listNotifications()).toHaveLength(1);
+      const [notification] = await app.listNotifications();
+      await app.fireNotification(notification!.id);
+      await page.getByRole("button", { name: t("documents.editor.save") }).waitFor();
+    },
+  },
   {
     name: "editor-lead",
     async open(context) {
@@ -91,12 +121,21 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "editor-type",
+    async open(context) {
+      await openDocument(context, "Passport");
+      await pressButton(context, new RegExp(`^${context.t("documents.editor.type")},`));
+      await context.page.getByRole("dialog").waitFor();
+    },
+  },
+  {
     name: "editor-locked",
     settings: { lockDocuments: true },
     async open(context) {
       await openTab(context);
       await pressButton(context, context.t("lock.unlock"));
-      await openDocument(context, "Passport");
+      await pressButton(context, /^Car insurance,/);
+      await context.page.getByRole("button", { name: context.t("documents.editor.save") }).waitFor();
       await context.app.leaveAppUntil("2027-03-09T10:00");
       await context.page.getByRole("dialog", { name: context.t("lock.title") }).waitFor();
     },
@@ -138,5 +177,12 @@ export const scenes: Scene[] = [
   },
   { name: "photo-missing", hasPhotos: false, open: (context) => openDocument(context, "Passport") },
   { name: "viewer", open: openViewer },
-  { name: "viewer-missing", hasPhotos: false, open: openViewer },
+  {
+    name: "viewer-missing",
+    hasPhotos: false,
+    async open(context) {
+      await openViewer(context);
+      await context.page.getByText(context.t("photos.missingMessage")).waitFor();
+    },
+  },
 ];

@@ -42,7 +42,12 @@ export function DocumentRenewalScreen({ route }: StackScreenProps<"DocumentRenew
   return (
     <DocumentLockGate>
       <EditorScreen title={t("documents.renewal.action")} saveLabel={t("documents.editor.save")} form={form}>
-        <AppText color="textMuted">{t("documents.renewal.introduction", { title: original.title })}</AppText>
+        {/* At large text the introduction would push the error out of view. */}
+        {!form.errors.expiresOn && (
+          <AppText color="textMuted">
+            {t("documents.renewal.introduction", { title: original.title })}
+          </AppText>
+        )}
         <Card>
           <ExpiryField
             label={t("documents.renewal.expiry")}

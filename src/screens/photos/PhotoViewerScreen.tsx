@@ -16,7 +16,8 @@ export function PhotoViewerScreen({ route }: StackScreenProps<"PhotoViewer">): R
   const dispatch = useAppDispatch();
   const { t } = useI18n();
   const uri = useServices().photoStorage.getUri(path);
-  const { resolution, error } = useImageResolution({ uri });
+  const { resolution, isFetching } = useImageResolution({ uri });
+  const isMissing = !isFetching && !resolution;
   const shareAction = {
     icon: "share-outline",
     label: t("common.share"),
@@ -24,9 +25,9 @@ export function PhotoViewerScreen({ route }: StackScreenProps<"PhotoViewer">): R
   } as const;
 
   const viewer = (
-    <StackScreen title={title} headerActions={resolution ? [shareAction] : []} isList={!error}>
+    <StackScreen title={title} headerActions={resolution ? [shareAction] : []} isList={!isMissing}>
       {resolution && <ZoomablePhoto uri={uri} resolution={resolution} accessibleName={title} />}
-      {error && (
+      {isMissing && (
         <EmptyState illustration="search" title={t("photos.missing")} message={t("photos.missingMessage")} />
       )}
     </StackScreen>

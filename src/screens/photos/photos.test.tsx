@@ -250,6 +250,18 @@ describe("killed process", () => {
 });
 
 describe("viewer", () => {
+  test("a missing file gets a message and cannot be shared", async () => {
+    jest
+      .spyOn(Image, "getSize")
+      .mockImplementation(async (_uri, _onSuccess, onFailure) => onFailure?.(new Error("No such file")));
+    await startEditingPassport();
+
+    await pressButton("View the photo");
+
+    expect(screen.getByRole("heading", { name: "This photo is missing" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
+  });
+
   test("the photo is shared as a JPEG file", async () => {
     jest.spyOn(Image, "getSize").mockImplementation(async (_uri, onSuccess) => onSuccess?.(1600, 1200));
     const { sharing, photoStorage } = await startEditingPassport();

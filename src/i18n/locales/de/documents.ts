@@ -63,7 +63,7 @@ export const documents: Translation<typeof english> = {
     backPhoto: "Foto der Rückseite",
   },
   renewal: {
-    question: "Schon erneuert?",
+    question: "Schon verlängert?",
     action: "Verlängert",
     description: "Datum, Nummer und Foto aktualisieren",
     introduction: "Trag das neue Datum für „%{title}“ ein. Ändere Nummer und Foto, falls auch sie neu sind.",
