@@ -14,6 +14,8 @@ interface ChipProps extends UserAction {
   isSelected?: boolean;
   trailingIcon?: IconName;
   accessibleName?: string;
+  /** Shares its row equally, with little padding, so that seven short labels fit a phone's width. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   role = "button",
   isSelected = false,
   accessibleName = label,
+  isCompact = false,
 }: ChipProps): ReactNode {
   const { colors, isHighContrast, borderWidth, touchTarget } = useTheme();
   const foreground = isSelected ? "onPrimary" : "text";
@@ -33,11 +36,12 @@ export function Chip({
       aria-label={accessibleName}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isCompact && styles.compactTarget]}
     >
       <View
         style={[
           styles.pill,
+          isCompact && styles.compactPill,
           {
             minHeight: touchTarget - SPACING.sm,
             backgroundColor: isSelected ? colors.primary : colors.surfaceMuted,
@@ -83,6 +87,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
   },
+  compactTarget: { flexGrow: 1, marginHorizontal: -3 },
+  compactPill: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });
