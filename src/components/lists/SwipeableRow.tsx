@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -19,6 +19,7 @@ import { Icon } from "../Icon";
 const ACTIVATION_DISTANCE = 16;
 const SCROLL_DISTANCE = 12;
 const TRIGGER_DISTANCE = 96;
+const SETTLE_MS = 250;
 
 interface SwipeAction extends IconAction {
   tone: Tone;
@@ -30,7 +31,8 @@ interface SwipeableRowProps {
   /** `children` must offer both actions to a screen reader too. */
   rightSwipe: SwipeAction;
   leftSwipe: SwipeAction;
-  children: ReactNode;
+  /** The release that ends a swipe is not a press: disable the row's controls while `isSwiping`. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Runs an action when the row is released far enough to one side. It always returns to rest. */
@@ -38,11 +40,20 @@ export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: Swip
   const { colors, motionDuration } = useTheme();
   const offset = useSharedValue(0);
   const swipedRecordId = useSharedValue<string | undefined>(undefined);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [phase, setPhase] = useState<"resting" | "dragging" | "settling">("resting");
+  const isSwiping = phase !== "resting";
   const { onPress: onSwipeRight } = rightSwipe;
   const { onPress: onSwipeLeft } = leftSwipe;
 
   useLayoutEffect(() => offset.set(0), [offset, recordId]);
+
+  useEffect(() => {
+    if (phase !== "settling") {
+      return undefined;
+    }
+    const timer = setTimeout(() => setPhase("resting"), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
 
   const gesture = useMemo(
     () =>
@@ -51,7 +62,7 @@ export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: Swip
         .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
         .onStart(() => {
           swipedRecordId.set(recordId);
-          scheduleOnRN(setIsSwiping, true);
+          scheduleOnRN(setPhase, "dragging");
         })
         .onUpdate(({ translationX }) => {
           offset.set(swipedRecordId.get() === recordId ? translationX : 0);
@@ -60,7 +71,8 @@ export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: Swip
           if (isReleased && Math.abs(offset.get()) >= TRIGGER_DISTANCE) {
             scheduleOnRN(offset.get() > 0 ? onSwipeRight : onSwipeLeft);
           }
-          offset.set(withTiming(0, { duration: motionDuration }, () => scheduleOnRN(setIsSwiping, false)));
+          offset.set(withTiming(0, { duration: motionDuration }));
+          scheduleOnRN(setPhase, "settling");
         }),
     [motionDuration, offset, onSwipeLeft, onSwipeRight, recordId, swipedRecordId],
   );
@@ -68,11 +80,13 @@ export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: Swip
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View collapsable={false} onMoveShouldSetResponderCapture={() => isSwiping}>
         {/* These mount only during a swipe, which keeps the rows cheap to scroll. */}
         {isSwiping && <SwipeBackground action={rightSwipe} direction={1} offset={offset} />}
         {isSwiping && <SwipeBackground action={leftSwipe} direction={-1} offset={offset} />}
-        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>
+          {children(isSwiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { InlineButton } from "../../components/controls/InlineButton";
 import { Dialog } from "../../components/overlays/Dialog";
@@ -10,6 +11,7 @@ import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectNow } from "../../store/core/selectors";
 import { moveTasksToToday, skipTasks } from "../../store/tasks/rescheduleThunks";
+import { SPACING } from "../../theme/tokens";
 
 /** Moves the overdue tasks to today. Once only those that cannot move are left, it offers to skip them. */
 export function OverdueAction({ tasks }: { tasks: readonly Task[] }): ReactNode {
@@ -19,14 +21,7 @@ export function OverdueAction({ tasks }: { tasks: readonly Task[] }): ReactNode 
   const now = useAppSelector(selectNow).local;
   const canMove = (task: Task): boolean => getMoveTarget(task, getDate(now), now) !== undefined;
 
-  if (tasks.some(canMove)) {
-    return (
-      <InlineButton
-        label={t("tasks.actions.moveToToday")}
-        onPress={() => void dispatch(moveTasksToToday(tasks.filter(canMove)))}
-      />
-    );
-  }
+  const moveToToday = (): void => void dispatch(moveTasksToToday(tasks.filter(canMove)));
   const askToSkip = (): void => {
     showOverlay(
       <Dialog
@@ -36,5 +31,18 @@ export function OverdueAction({ tasks }: { tasks: readonly Task[] }): ReactNode 
       />,
     );
   };
-  return <InlineButton label={t("tasks.actions.skip")} onPress={askToSkip} />;
+  const action = tasks.some(canMove)
+    ? { label: t("tasks.actions.moveToToday"), onPress: moveToToday }
+    : { label: t("tasks.actions.skip"), onPress: askToSkip };
+
+  return (
+    <View style={styles.container}>
+      <InlineButton {...action} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The label lines up with the section's title and with the counts of the other sections.
+  container: { flexShrink: 1, marginHorizontal: -SPACING.md },
+});

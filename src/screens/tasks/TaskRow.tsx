@@ -62,11 +62,12 @@ export const TaskRow = memo(function TaskRow({
   } as const;
   const actions = [doneAction, ...postponeActions, deleteAction];
 
-  const row = (
+  const renderRow = (isDisabled: boolean): ReactNode => (
     <TaskRowLayout
       task={task}
       details={details}
       isChecked={isHeld}
+      isDisabled={isDisabled}
       toggle={{ ...doneAction, isFilled: isHeld }}
       actions={actions}
       onLongPress={
@@ -75,7 +76,7 @@ export const TaskRow = memo(function TaskRow({
     />
   );
   if (isSimple) {
-    return row;
+    return renderRow(false);
   }
   const isLeaving = isHeld && motionDuration > 0;
   return (
@@ -84,16 +85,18 @@ export const TaskRow = memo(function TaskRow({
       rightSwipe={{ ...doneAction, icon: "checkmark-circle", tone: "success" }}
       leftSwipe={{ ...deleteAction, tone: "error" }}
     >
-      <Animated.View
-        style={{
-          opacity: isLeaving ? 0.1 : 1,
-          transitionProperty: "opacity",
-          transitionDelay: isLeaving ? ROW_HOLD_MS - motionDuration : 0,
-          transitionDuration: isLeaving ? motionDuration : 0,
-        }}
-      >
-        {row}
-      </Animated.View>
+      {(isSwiping) => (
+        <Animated.View
+          style={{
+            opacity: isLeaving ? 0.1 : 1,
+            transitionProperty: "opacity",
+            transitionDelay: isLeaving ? ROW_HOLD_MS - motionDuration : 0,
+            transitionDuration: isLeaving ? motionDuration : 0,
+          }}
+        >
+          {renderRow(isSwiping)}
+        </Animated.View>
+      )}
     </SwipeableRow>
   );
 });

@@ -24,6 +24,7 @@ interface TaskRowLayoutProps {
   task: Task;
   details: readonly TaskDetail[];
   isChecked: boolean;
+  isDisabled?: boolean;
   /** The checkbox, which in Simple mode is a labelled button. Without it the row's state cannot be changed. */
   toggle?: IconAction & { isFilled?: boolean };
   /** Offered to a screen reader. */
@@ -36,6 +37,7 @@ export function TaskRowLayout({
   task,
   details,
   isChecked,
+  isDisabled = false,
   toggle,
   actions = [],
   onLongPress,
@@ -53,6 +55,7 @@ export function TaskRowLayout({
       }
       onPress={() => navigation.navigate("TaskEditor", { taskId: task.id })}
       onLongPress={onLongPress}
+      disabled={isDisabled}
       style={[styles.text, isSimple && styles.simpleText, !(isSimple && isStacked) && styles.fill]}
     >
       <TaskDetails title={task.title} details={details} isDone={isChecked && !isSimple} />
@@ -83,6 +86,7 @@ export function TaskRowLayout({
           aria-label={task.title}
           aria-checked={isChecked}
           onPress={toggle.onPress}
+          disabled={isDisabled}
           style={styles.checkbox}
         >
           <CheckMark isChecked={isChecked} />

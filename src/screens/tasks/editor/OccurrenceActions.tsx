@@ -44,26 +44,30 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
     icon: "arrow-undo-outline",
     onPress: () => dispatch(reopenTask(task.id, endingCompletion?.id)),
   };
+  // Beside "Taken today", a Done or Skip for a later day's dose would be read as today's.
   const isLaterDose = task.category === "medicine" && getDate(getEffectiveDueAt(initialTask)) > today;
-  const openActions = isLaterDose ? postponeActions : [doneAction, ...postponeActions];
+  const openActions = isLaterDose ? [] : [doneAction, ...postponeActions];
+  const actions = initialTask.status === "done" ? [reopenAction] : openActions;
 
   return (
     <>
       {doseDetail && <Banner tone="success" icon="checkmark-circle" message={doseDetail.text} />}
-      <View style={styles.actions}>
-        {(initialTask.status === "done" ? [reopenAction] : openActions).map(({ onPress, ...action }) => {
-          const runAction = (): void => closeAfter(onPress());
-          return (
-            <Button
-              key={action.label}
-              {...action}
-              variant="tonal"
-              onPress={isDirty ? () => askToDiscard(runAction) : runAction}
-              style={styles.action}
-            />
-          );
-        })}
-      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ onPress, ...action }) => {
+            const runAction = (): void => closeAfter(onPress());
+            return (
+              <Button
+                key={action.label}
+                {...action}
+                variant="tonal"
+                onPress={isDirty ? () => askToDiscard(runAction) : runAction}
+                style={styles.action}
+              />
+            );
+          })}
+        </View>
+      )}
     </>
   );
 }

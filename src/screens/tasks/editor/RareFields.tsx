@@ -108,6 +108,7 @@ export function RareFields({ form, task }: RareFieldsProps): ReactNode {
 
 function WeekdayChips({ form, task }: RareFieldsProps): ReactNode {
   const i18n = useI18n();
+  const { textScale } = useTheme();
   const selectedWeekdays = task.repeatWeekdays ?? [getWeekday(getDate(task.dueAt))];
   const toggleWeekday = (weekday: Weekday): void =>
     form.updateDraft({
@@ -123,6 +124,7 @@ function WeekdayChips({ form, task }: RareFieldsProps): ReactNode {
           <Chip
             key={weekday}
             role="checkbox"
+            isCompact={textScale === 1}
             label={formatWeekday(i18n, weekday, "shortWeekday")}
             accessibleName={formatWeekday(i18n, weekday, "weekday")}
             isSelected={selectedWeekdays.includes(weekday)}

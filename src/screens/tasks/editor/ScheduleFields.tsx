@@ -80,7 +80,9 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
           label={t("taskEditor.repeat")}
           options={REPEATS.map((repeat) => ({ value: repeat, label: t(`tasks.repeats.${repeat}`) }))}
           value={draft.repeat}
-          onChange={(repeat) => updateDraft({ repeat })}
+          onChange={(repeat) =>
+            updateDraft({ repeat, interval: repeat === draft.repeat ? draft.interval : "1" })
+          }
         />
       </RowCard>
       {repeatsTakenDose && (

@@ -21,11 +21,13 @@ import { RareFields } from "./RareFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { applyDraft, createTaskDraft, parseTaskDraft } from "./taskDraft";
 
+const SINGLE_LINE_TITLE_LENGTH = 36;
+
 export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): ReactNode {
   const dispatch = useAppDispatch();
   const i18n = useI18n();
   const { t } = i18n;
-  const { isSimple } = useTheme();
+  const { isSimple, textScale } = useTheme();
   const services = useServices();
   const settings = useAppSelector(selectSettings);
   const taskId = route.params?.taskId;
@@ -60,6 +62,8 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
             label={t("taskEditor.title")}
             {...form.bindTextField("title")}
             autoFocus={isNew}
+            multiline={initialTask.title.length * textScale > SINGLE_LINE_TITLE_LENGTH}
+            submitBehavior="blurAndSubmit"
             enterKeyHint="done"
           />
           {!isNew && <OccurrenceActions task={task} isDirty={form.isDirty} closeAfter={closeAfter} />}
@@ -68,7 +72,7 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
             onChange={(category) => form.updateDraft({ category })}
           />
           <ScheduleFields form={form} task={editedTask} hasAllDaySwitch={!isSimple || initialTask.allDay} />
-          {isMedicine && <MedicineFields form={form} isNew={isNew} />}
+          {isMedicine && <MedicineFields form={form} task={editedTask} isNew={isNew} />}
           {(!isSimple || task.notes !== undefined) && (
             <TextField label={t("taskEditor.notes")} {...form.bindTextField("notes")} multiline />
           )}

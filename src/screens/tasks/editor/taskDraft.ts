@@ -63,7 +63,7 @@ export function applyDraft(task: Task, draft: TaskDraft, { language }: I18n): Ta
   };
   return {
     ...applySchedule(task, schedule),
-    title: draft.title.trim(),
+    title: draft.title.trim().replace(/\s+/g, " "),
     category,
     notes: draft.notes.trim() || undefined,
     earlyReminderMinutes: draft.earlyReminderMinutes,
