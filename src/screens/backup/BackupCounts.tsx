@@ -9,7 +9,13 @@ import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 
-export function BackupCounts({ contents }: { contents: BackupContents }): ReactNode {
+interface BackupCountsProps {
+  contents: BackupContents;
+  /** How many of the photos that `contents` refers to are not in the file. */
+  omittedPhotoCount?: number;
+}
+
+export function BackupCounts({ contents, omittedPhotoCount = 0 }: BackupCountsProps): ReactNode {
   const { t } = useI18n();
   const { isStacked } = useTheme();
   const counts: [icon: IconName, text: string][] = [
@@ -18,7 +24,10 @@ export function BackupCounts({ contents }: { contents: BackupContents }): ReactN
     ["basket-outline", t("backup.counts.lists", { count: contents.lists.length })],
     ["id-card-outline", t("backup.counts.documents", { count: contents.documents.length })],
     ["list-outline", t("backup.counts.items", { count: contents.items.length })],
-    ["image-outline", t("backup.counts.photos", { count: listPhotoPaths(contents).length })],
+    [
+      "image-outline",
+      t("backup.counts.photos", { count: listPhotoPaths(contents).length - omittedPhotoCount }),
+    ],
   ];
   return (
     <Card style={styles.card}>

@@ -45,7 +45,7 @@ export function useMakeBackup(): (stagedPhotoPaths?: readonly string[]) => Promi
       choices,
       children: (
         <>
-          <BackupCounts contents={backup.contents} />
+          <BackupCounts contents={backup.contents} omittedPhotoCount={backup.missingPhotoCount} />
           <BackupHints backup={backup} />
         </>
       ),

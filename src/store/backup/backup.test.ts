@@ -23,7 +23,7 @@ import { updateSettings } from "../core/actions";
 import { readClock } from "../core/deviceState";
 import { commitAction, deleteWithUndo } from "../core/thunks";
 import { putTasks } from "../tasks/actions";
-import { confirmBackupSaved, createBackup, dismissBackupReminder } from "./backupThunks";
+import { confirmBackupSaved, createBackup, dismissBackupReminder, shareBackup } from "./backupThunks";
 import { stageBackup } from "./restoreThunks";
 import { selectIsBackupReminderShown } from "./selectors";
 
@@ -194,6 +194,18 @@ describe("with the document lock on", () => {
     await expect(store.dispatch(createThunk())).rejects.toMatchObject({ reason: "cancelled" });
     services.deviceLock.queueResult("succeeded");
     await expect(store.dispatch(createThunk())).resolves.toMatchObject({ missingPhotoCount: 0 });
+  });
+
+  test("a finished backup is not shared after the app has locked again", async () => {
+    const { store, services } = await startInstall({ settings: { lockDocuments: true } });
+    services.deviceLock.queueResult("succeeded");
+    const backup = await store.dispatch(createBackup());
+    services.lifecycle.emit("background");
+    services.clock.setLocalTime("2027-01-13T13:00");
+    services.lifecycle.emit("active");
+
+    await expect(store.dispatch(shareBackup(backup))).rejects.toMatchObject({ reason: "cancelled" });
+    expect(services.sharing.sharedFiles).toEqual([]);
   });
 });
 

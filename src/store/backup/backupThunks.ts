@@ -1,7 +1,11 @@
 import { putRecords } from "../../domain/appData";
 import { countRecords, hasRecordChanges, type BackupContents } from "../../domain/backup/backupContents";
 import { collectPhotoPaths } from "../../domain/photoReferences";
-import { BackupError, withFailureReason } from "../../persistence/backup/BackupError";
+import {
+  BackupError,
+  withFailureReason,
+  type BackupFailureReason,
+} from "../../persistence/backup/BackupError";
 import { BACKUP_MIME_TYPE } from "../../persistence/backup/backupFormat";
 import type { ProgressOptions } from "../../persistence/backup/progress";
 import {
@@ -75,20 +79,25 @@ function salvageBackupSource({
 
 /** Resolves whether or not the user went on to save the file. */
 export function shareBackup({ file }: CreatedBackup): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services }) =>
-    withFailureReason(
-      "shareFailed",
-      dispatch(runWithSystemUi(() => services.sharing.shareFile(file.uri, BACKUP_MIME_TYPE))),
-    );
+  return (dispatch, _getState, { services: { sharing } }) =>
+    dispatch(handOverFile("shareFailed", () => sharing.shareFile(file.uri, BACKUP_MIME_TYPE)));
 }
 
 /** Resolves to false when the user picks no directory. */
 export function saveBackupToDirectory({ file }: CreatedBackup): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { services }) =>
-    withFailureReason(
-      "writeFailed",
-      dispatch(runWithSystemUi(() => services.files.saveToDirectory(file, BACKUP_MIME_TYPE))),
-    );
+  return (dispatch, _getState, { services: { files } }) =>
+    dispatch(handOverFile("writeFailed", () => files.saveToDirectory(file, BACKUP_MIME_TYPE)));
+}
+
+function handOverFile<Result>(
+  reason: BackupFailureReason,
+  openSystemUi: () => Promise<Result>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch) => {
+    // The app may have locked again while a dialog was waiting with the finished file.
+    await dispatch(requireUnlock());
+    return withFailureReason(reason, dispatch(runWithSystemUi(openSystemUi)));
+  };
 }
 
 /** For a file that was never shared. The receiver of a shared one may still be reading it. */
