@@ -24,7 +24,7 @@ export const reminders: Translation<typeof english> = {
     againMedicine: "Schon genommen? Dann tippe nur auf „Erledigt“. Es ist dieselbe Einnahme: %{when}.",
     beforeExpiry: "Läuft am %{date} ab.",
     onExpiry: "Läuft heute ab, am %{date}.",
-    lockedTitle: "Ein Dokument braucht deinen Blick",
+    lockedTitle: "Bitte prüfe ein Dokument",
     lockedBody: "Öffne Nidelo, um zu sehen, welches.",
     warranty: "Die Garantie endet am %{date}.",
     openAppTitle: "Du hast weitere Erinnerungen",
@@ -39,13 +39,12 @@ export const reminders: Translation<typeof english> = {
   },
   banner: {
     off: "Erinnerungen sind aus. Aufgaben werden gespeichert, aber dein Handy meldet sich nicht.",
-    blocked:
-      "Dein Handy blendet Erinnerungen aus. Öffne in seinen Einstellungen „Benachrichtigungen“ und schalte „Erinnerungen“ ein.",
+    blocked: "Dein Handy blendet Erinnerungen aus. Schalte sie in seinen Einstellungen für Nidelo ein.",
     failed: "Dein Handy konnte einige Erinnerungen nicht stellen. Es ist trotzdem alles gespeichert.",
     turnOn: "Einschalten",
   },
   settings: {
-    defaultTime: "Ganztägige Aufgaben um",
+    defaultTime: "Bei ganztägigen Aufgaben um",
     notifications: "Mitteilungen",
     on: "An",
     off: "Aus",

@@ -1,0 +1,74 @@
+import { buildData, buildTask } from "../../test/builders";
+import type { Scene, SceneContext } from "../support/scene";
+
+const BOTH_MODES = ["everyday", "simple"] as const;
+
+async function openSettings({ page, t }: SceneContext): Promise<void> {
+  await page.getByRole("button", { name: t("common.settings") }).click();
+  await page.getByRole("button", { name: t("reminders.help.title") }).scrollIntoViewIfNeeded();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: "banner-off",
+    data: "empty",
+    device: { notificationPermission: "denied" },
+    modes: BOTH_MODES,
+    open: ({ page, t }) => page.getByText(t("reminders.banner.off")).waitFor(),
+  },
+  {
+    name: "banner-blocked",
+    data: buildData({ tasks: [buildTask({ dueAt: "2027-03-09T15:30" })] }),
+    device: { notificationPermission: "blocked" },
+    async open({ page, t }) {
+      await page.getByRole("tab", { name: t("common.modules.tasks") }).click();
+      await page.getByText(t("reminders.banner.blocked")).last().waitFor();
+    },
+  },
+  {
+    name: "permission",
+    data: "empty",
+    device: { notificationPermission: "undetermined" },
+    modes: BOTH_MODES,
+    async open({ page, t }) {
+      await page.getByRole("tab", { name: t("common.modules.tasks") }).click();
+      await page
+        .getByRole("button", { name: t("tasks.addFirst") })
+        .last()
+        .click();
+      await page.getByLabel(t("taskEditor.title")).fill("Call the dentist");
+      await page.getByRole("button", { name: t("taskEditor.save") }).click();
+      await page.getByRole("dialog").waitFor();
+    },
+  },
+  {
+    name: "editor-hint-off",
+    data: "empty",
+    device: { notificationPermission: "denied" },
+    async open({ page, t }) {
+      await page.getByRole("button", { name: t("tasks.addFirst") }).click();
+      await page.getByText(t("reminders.hint.off")).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "test-sent",
+    modes: BOTH_MODES,
+    async open(context) {
+      const { page, t } = context;
+      await openSettings(context);
+      await page.getByRole("button", { name: t("reminders.settings.sendTest") }).click();
+      await page.getByText(t("reminders.settings.testSent")).waitFor();
+    },
+  },
+  {
+    name: "help",
+    modes: BOTH_MODES,
+    isTall: true,
+    async open(context) {
+      const { page, t } = context;
+      await openSettings(context);
+      await page.getByRole("button", { name: t("reminders.help.title") }).click();
+      await page.getByRole("heading", { name: t("reminders.help.title") }).waitFor();
+    },
+  },
+];
