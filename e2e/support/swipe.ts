@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 
 const STEP_COUNT = 12;
+const FIRST_STEP_DISTANCE = 20;
 
 interface SwipeOptions {
   /** In pixels. The default is 60% of the viewport's width. */
@@ -24,6 +25,8 @@ export async function swipe(target: Locator, direction: "left" | "right", option
 
   await page.mouse.move(startX, y);
   await page.mouse.down();
+  // On a busy machine, small first steps take long enough to count as a long press.
+  await page.mouse.move(startX + sign * FIRST_STEP_DISTANCE, y);
   await page.mouse.move(startX + sign * distance, y, { steps: STEP_COUNT });
   if (releases) {
     await page.mouse.up();
