@@ -43,7 +43,7 @@ export const taskEditor: Translation<typeof english> = {
   doseAlreadyTaken:
     "Für diesen Tag ist schon eine Dosis abgehakt. Mit diesem Datum wäre sie noch einmal fällig.",
   history: {
-    title: "Letzte Einnahmen",
+    title: "Zuletzt genommen",
     takenAt: "Um %{time} genommen",
     takenOn: "Am %{date} um %{time} genommen",
   },

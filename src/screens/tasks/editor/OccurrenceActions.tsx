@@ -47,12 +47,14 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
   // Beside "Taken today", a Done or Skip for a later day's dose would be read as today's.
   const isLaterDose = task.category === "medicine" && getDate(getEffectiveDueAt(initialTask)) > today;
   const openActions = isLaterDose ? [] : [doneAction, ...postponeActions];
+  const isUnchanged =
+    task.status === initialTask.status && getEffectiveDueAt(task) === getEffectiveDueAt(initialTask);
   const actions = initialTask.status === "done" ? [reopenAction] : openActions;
 
   return (
     <>
       {doseDetail && <Banner tone="success" icon="checkmark-circle" message={doseDetail.text} />}
-      {actions.length > 0 && (
+      {isUnchanged && actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ onPress, ...action }) => {
             const runAction = (): void => closeAfter(onPress());
