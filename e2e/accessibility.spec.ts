@@ -34,7 +34,7 @@ for (const variant of [VARIANTS.light, VARIANTS.simple]) {
 test.describe(VARIANTS.german.name, () => {
   test.use(VARIANTS.german.browserOptions);
 
-  for (const scene of listScenes(VARIANTS.german)) {
+  for (const scene of listScenes(VARIANTS.german).filter(({ isMidSwipe }) => !isMidSwipe)) {
     test(`${scene.id} fits 320 dp at extra large text`, async ({ page, app }) => {
       await openScene(page, app, scene, VARIANTS.german);
 

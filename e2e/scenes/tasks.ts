@@ -63,6 +63,7 @@ function pressDone({ page, t, mode }: SceneContext, title: string) {
 function createSwipeScene(direction: "left" | "right"): Scene {
   return {
     name: `swipe-${direction}`,
+    isMidSwipe: true,
     data: missedData,
     async open(context) {
       await openTab(context);

@@ -24,6 +24,8 @@ export interface Scene extends OpenOptions {
   isTall?: boolean;
   /** Texts of the user's that the screen shortens with an ellipsis by design. */
   truncatedTexts?: readonly string[];
+  /** A row is dragged partly off the screen, so the check for clipped content does not apply. */
+  isMidSwipe?: boolean;
   /** Navigates from the app's first screen to the state, and waits for something that only that state shows. */
   open?(context: SceneContext): Promise<unknown>;
 }
