@@ -119,3 +119,7 @@ test("an ignored all-day task is still scheduled today before the reminder time"
     scheduledAt: "2027-01-13T09:00",
   });
 });
+
+test("no occurrence follows the last day of the year 9999", () => {
+  expect(getNextDueAt(buildTask({ repeat: "daily" }), "9999-12-31T12:00")).toBeUndefined();
+});

@@ -43,13 +43,12 @@ export function getNextDueAt(rule: RepeatRule, after = rule.dueAt): LocalDateTim
 
 /** Returns the first occurrence after `rule.dueAt` that falls on or after `fromDate`, in constant time. */
 export function getNextDueAtFrom(rule: RepeatRule, fromDate: LocalDate): LocalDateTime | undefined {
-  if (rule.repeat === "none") {
+  if (rule.repeat === "none" || !isStorableDate(fromDate)) {
     return undefined;
   }
   const startDate = getDate(rule.dueAt);
   const date = findRuleDate(rule, startDate, fromDate > startDate ? fromDate : addDays(startDate, 1));
-  // A year above 9999 is written with a sign, and cannot be stored.
-  const isInRange = !date.startsWith("+") && (!rule.repeatUntil || date <= rule.repeatUntil);
+  const isInRange = isStorableDate(date) && (!rule.repeatUntil || date <= rule.repeatUntil);
   return isInRange ? combineDateTime(date, getTime(rule.dueAt)) : undefined;
 }
 
@@ -85,6 +84,11 @@ export function getLastDueAtBefore(rule: RepeatRule, date: LocalDate): LocalDate
     dueAt = getNextDueAt(rule, dueAt);
   }
   return lastDueAt;
+}
+
+// A year above 9999 is written with a sign, which also makes it sort before every other date.
+function isStorableDate(date: LocalDate): boolean {
+  return !date.startsWith("+");
 }
 
 function findRuleDate(rule: RepeatRule, startDate: LocalDate, minDate: LocalDate): LocalDate {
