@@ -1,4 +1,4 @@
-import { addMinutes, getDate, type LocalDateTime } from "../domain/dates";
+import { addMinutes, DAY_MS, getDate, type LocalDateTime } from "../domain/dates";
 import { findOccurrenceAfter, getLastDueAtBefore, type Occurrence } from "../domain/tasks/repeat";
 import { getEffectiveDueAt, type Task } from "../domain/tasks/task";
 import { toLocalDateTime } from "../domain/timeZones";
@@ -70,11 +70,12 @@ function* iterateOccurrenceReminders(
 }
 
 function isReplacedBySnooze(reminder: TaskReminder, { snoozedUntil }: Task): boolean {
-  return (
-    reminder.kind === "again" &&
-    snoozedUntil !== undefined &&
-    reminder.getFireAt() <= Date.parse(snoozedUntil)
-  );
+  if (reminder.kind !== "again" || snoozedUntil === undefined) {
+    return false;
+  }
+  // A restored file or a corrected clock can put `snoozedUntil` years ahead, which must not silence those years.
+  const leadMs = Date.parse(snoozedUntil) - reminder.getFireAt();
+  return leadMs >= 0 && leadMs < DAY_MS;
 }
 
 /** A snooze is about the latest occurrence that is due when it ends, or about the open one if none is. */

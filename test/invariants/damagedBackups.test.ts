@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { BACKUP_COLLECTION_NAMES } from "../../src/domain/backup/backupContents";
-import { encodePhoto, inlinePhotos, readFixture, restoreFile } from "../backupFiles";
+import { buildBackupText, encodePhoto, inlinePhotos, readFixture, restoreFile } from "../backupFiles";
 import { buildReceipt, buildTask } from "../builders";
 import { flushPromises } from "../startStore";
 import { createInstall } from "../storedData";
@@ -120,4 +120,10 @@ test("a backup with any one value replaced restores whole or changes nothing", a
     ),
     { numRuns: 150 },
   );
+});
+
+test("a daily task whose snooze ends in the year 9999 restores", async () => {
+  const task = buildTask({ repeat: "daily", remindAgain: true, snoozedUntil: "9999-12-31T11:10:00.000Z" });
+
+  expect(await expectAllOrNothing(Buffer.from(buildBackupText({ tasks: [task] })))).toBeUndefined();
 });
