@@ -32,5 +32,6 @@ export function Touchable({ onPress, style, children, ...props }: TouchableProps
 }
 
 const styles = StyleSheet.create({
-  touchable: { flexDirection: "row", alignItems: "center" },
+  // Android draws no children in a clipping view whose border width was removed, so it falls back to 0.
+  touchable: { flexDirection: "row", alignItems: "center", borderWidth: 0 },
 });

@@ -50,6 +50,7 @@ export function ProgressBar({ fraction, color = "primary", accessibleName }: Pro
 }
 
 const styles = StyleSheet.create({
-  track: { height: 7, borderRadius: RADIUS.round, overflow: "hidden" },
+  // Android draws no children in a clipping view whose border width was removed, so it falls back to 0.
+  track: { height: 7, borderWidth: 0, borderRadius: RADIUS.round, overflow: "hidden" },
   fill: { height: "100%", borderRadius: RADIUS.round },
 });

@@ -94,11 +94,14 @@ export function GroupedList<Item extends { id: string }>({
           {
             borderLeftWidth: borderWidth,
             borderRightWidth: borderWidth,
+            // Android draws no children in a clipping view whose border width was removed, so it is 0 instead.
+            borderTopWidth: isFirst ? borderWidth : 0,
+            borderBottomWidth: isLast ? borderWidth : 0,
             borderColor: colors.divider,
             backgroundColor: colors.surface,
           },
-          isFirst && [styles.firstCell, { borderTopWidth: borderWidth }],
-          isLast && [styles.lastCell, { borderBottomWidth: borderWidth }],
+          isFirst && styles.firstCell,
+          isLast && styles.lastCell,
         ]}
       >
         {!isFirst && <RowDivider inset={dividerInset} />}
