@@ -25,6 +25,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View
       style={{
         paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
         borderTopWidth: borderWidth,
         borderColor: colors.divider,
         backgroundColor: colors.surface,

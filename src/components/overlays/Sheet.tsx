@@ -68,7 +68,10 @@ export function Sheet({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+      style={[
+        styles.container,
+        { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <Animated.View
         style={[
