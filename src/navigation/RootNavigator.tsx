@@ -23,6 +23,9 @@ import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere goes back, which competes with swiping a task and panning a photo.
+const EDGE_BACK_GESTURE = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactNode {
   const status = useAppSelector((state) => state.storage.status);
   const { colors, isDark, motionDuration } = useTheme();
@@ -56,12 +59,12 @@ export function RootNavigator(): ReactNode {
               getId={({ params }) => params?.documentId}
             />
             <Stack.Screen name="DocumentRenewal" component={DocumentRenewalScreen} />
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={EDGE_BACK_GESTURE} />
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="ReceiptList" component={ReceiptsStackScreen} />
             <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
             <Stack.Screen name="SpendingOverview" component={SpendingStackScreen} />
-            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} options={EDGE_BACK_GESTURE} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ReminderHelp" component={ReminderHelpScreen} />
