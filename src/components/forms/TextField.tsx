@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
@@ -23,6 +24,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, borderWidth, touchTarget } = useTheme();
+  const { t } = useI18n();
   const [isFocused, setIsFocused] = useState(false);
   const [labelHeight, setLabelHeight] = useState(20);
   const highlightColor = error === undefined ? colors.primary : colors.error;
@@ -52,6 +54,8 @@ export function TextField({
           <PlainInput
             aria-label={label}
             accessibilityHint={error}
+            // An iOS number pad has no return key. The button that replaces it is otherwise absent, or in English.
+            inputAccessoryViewButtonLabel={t("common.ok")}
             {...inputProps}
             onFocus={(event) => {
               setIsFocused(true);
