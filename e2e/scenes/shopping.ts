@@ -49,6 +49,8 @@ export const scenes: Scene[] = [
   { name: "no-lists", modes: MODES, data: "empty", open: openTab },
   { name: "new-list", modes: MODES, open: openNewListSheet },
   { name: "list", modes: MODES, open: openList },
+  // In the German and Polish variants, this is Simple mode on the smallest screen.
+  { name: "simple-list", modes: ["simple"], open: openList },
   { name: "no-items", modes: MODES, data: buildData({ lists: [buildList()] }), open: openList },
   { name: "all-ticked", data: finishedData, open: openList },
   { name: "long-texts", modes: MODES, data: longTextData, open: openList },

@@ -15,6 +15,7 @@ import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { SuggestionChips } from "./SuggestionChips";
 import { useAddBarText } from "./useAddBarText";
+import { useIsButtonBelow } from "./useIsButtonBelow";
 
 const MAX_VISIBLE_LINE_COUNT = 3;
 const MIN_HEIGHT = 54;
@@ -30,12 +31,12 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
   const navigation = useNavigation();
   const askToDiscard = useDiscardDialog();
   const { t } = useI18n();
-  const { colors, borderWidth, touchTarget, textScale, isSimple, isStacked } = useTheme();
+  const { colors, borderWidth, touchTarget, textScale, isSimple } = useTheme();
   const { text, error, draftItem, changeText, submit, submitName } = useAddBarText(saveItems);
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const isBlank = text.trim() === "";
-  const isButtonBelow = isSimple && isStacked;
+  const isButtonBelow = useIsButtonBelow();
   // With the button below, a row of chips would leave no room for the list above the keyboard.
   const hasSuggestions = !isButtonBelow && error === undefined && (isBlank || draftItem !== undefined);
   const idleBorderColor = isFocused ? colors.primary : colors.outline;

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/controls/IconButton";
 import { InlineButton } from "../../components/controls/InlineButton";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
+import { useIsButtonBelow } from "./useIsButtonBelow";
 
 interface RowWithActionProps {
   action: UserAction & { accessibleName: string };
@@ -15,8 +16,8 @@ interface RowWithActionProps {
 
 /** A row with a second control at its end: three dots, or in Simple mode a word, which drops below at large text. */
 export function RowWithAction({ action, children }: RowWithActionProps): ReactNode {
-  const { isSimple, isStacked } = useTheme();
-  const isActionBelow = isSimple && isStacked;
+  const { isSimple } = useTheme();
+  const isActionBelow = useIsButtonBelow();
   return (
     <View style={!isActionBelow && styles.row}>
       <View style={!isActionBelow && styles.main}>{children}</View>
