@@ -108,7 +108,7 @@ export const scenes: Scene[] = [
     async open({ page, app, t }) {
       await expect.poll(() => app.listNotifications()).toHaveLength(1);
       const [notification] = await app.listNotifications();
-      await app.fireNotification(notification!.id);
+      await app.fireNotification(notification!.id, "open");
       await page.getByRole("button", { name: t("documents.editor.save") }).waitFor();
     },
   },
