@@ -6,7 +6,6 @@ import { Icon, type IconName } from "../../components/Icon";
 import { Card } from "../../components/layout/Card";
 import { listPhotoPaths, type BackupContents } from "../../domain/backup/backupContents";
 import { useI18n } from "../../i18n/I18nContext";
-import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 
 interface BackupCountsProps {
@@ -17,35 +16,47 @@ interface BackupCountsProps {
 
 export function BackupCounts({ contents, omittedPhotoCount = 0 }: BackupCountsProps): ReactNode {
   const { t } = useI18n();
-  const { isStacked } = useTheme();
-  const counts: [icon: IconName, text: string][] = [
-    ["checkmark-circle-outline", t("backup.counts.tasks", { count: contents.tasks.length })],
-    ["receipt-outline", t("backup.counts.receipts", { count: contents.receipts.length })],
-    ["basket-outline", t("backup.counts.lists", { count: contents.lists.length })],
-    ["id-card-outline", t("backup.counts.documents", { count: contents.documents.length })],
-    ["list-outline", t("backup.counts.items", { count: contents.items.length })],
-    [
-      "image-outline",
-      t("backup.counts.photos", { count: listPhotoPaths(contents).length - omittedPhotoCount }),
-    ],
-  ];
+  const photoCount = listPhotoPaths(contents).length - omittedPhotoCount;
   return (
     <Card style={styles.card}>
-      {counts.map(([icon, text]) => (
-        <View key={icon} style={[styles.count, isStacked && styles.stackedCount]}>
-          <Icon name={icon} size={20} color="accent" />
-          <AppText variant="bodyStrong" style={styles.text}>
-            {text}
-          </AppText>
-        </View>
-      ))}
+      <View style={styles.column}>
+        <Count
+          icon="checkmark-circle-outline"
+          text={t("backup.counts.tasks", { count: contents.tasks.length })}
+        />
+        <Count icon="basket-outline" text={t("backup.counts.lists", { count: contents.lists.length })} />
+        <Count icon="list-outline" text={t("backup.counts.items", { count: contents.items.length })} />
+      </View>
+      <View style={styles.column}>
+        <Count
+          icon="receipt-outline"
+          text={t("backup.counts.receipts", { count: contents.receipts.length })}
+        />
+        <Count
+          icon="id-card-outline"
+          text={t("backup.counts.documents", { count: contents.documents.length })}
+        />
+        <Count icon="image-outline" text={t("backup.counts.photos", { count: photoCount })} />
+      </View>
     </Card>
   );
 }
 
+function Count({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  return (
+    <View style={styles.count}>
+      <Icon name={icon} size={20} color="accent" />
+      <AppText variant="bodyStrong" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  // The second column drops below the first when both do not fit.
   card: { flexDirection: "row", flexWrap: "wrap", padding: SPACING.sm },
-  count: { width: "50%", flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.sm },
-  stackedCount: { width: "100%" },
-  text: { flex: 1 },
+  column: { flexGrow: 1, maxWidth: "100%" },
+  count: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.sm },
+  text: { flexShrink: 1 },
 });
