@@ -4,7 +4,12 @@ import {
   type BackupContents,
 } from "../../domain/backup/backupContents";
 import { findOrphanedCompletions, findOrphanedItems } from "../../domain/backup/orphanedRecords";
-import { mapCollections, type Collections, type RecordTypes } from "../../domain/collections";
+import {
+  mapCollections,
+  type CollectionName,
+  type Collections,
+  type RecordTypes,
+} from "../../domain/collections";
 import { instantSchema, type Instant } from "../../domain/dates";
 import type { Settings } from "../../domain/settings";
 import { BackupError, locateRecord, toBackupError } from "./BackupError";
@@ -34,7 +39,7 @@ export interface ParsedBackup {
 /** Validates a backup chunk by chunk, in any key order. Every error that it throws is a `BackupError`. */
 export class BackupParser {
   private readonly scanner = new BackupScanner((field, key, value) => this.addValue(field, key, value));
-  private readonly recordsById = mapCollections(() => new Map<string, RecordTypes[BackupCollectionName]>());
+  private readonly recordsById = mapCollections(() => new Map<string, RecordTypes[CollectionName]>());
   private readonly pendingPhotos: ParsedPhoto[] = [];
   private hasFormat = false;
   private version?: number;
