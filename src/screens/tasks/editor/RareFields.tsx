@@ -19,6 +19,7 @@ import { useTheme } from "../../../theme/ThemeContext";
 import { formatWeekday, listWeekdays } from "../taskTexts";
 import type { TaskDraft } from "./taskDraft";
 
+const WEEKDAY_ROW_MIN_WIDTH = 384;
 const EARLY_REMINDER_KEYS = { 60: "hour", 1440: "day", 4320: "threeDays", 10080: "week" } as const;
 
 interface RareFieldsProps {
@@ -108,7 +109,7 @@ export function RareFields({ form, task }: RareFieldsProps): ReactNode {
 
 function WeekdayChips({ form, task }: RareFieldsProps): ReactNode {
   const i18n = useI18n();
-  const { textScale } = useTheme();
+  const { textScale, contentWidth } = useTheme();
   const selectedWeekdays = task.repeatWeekdays ?? [getWeekday(getDate(task.dueAt))];
   const toggleWeekday = (weekday: Weekday): void =>
     form.updateDraft({
@@ -124,7 +125,7 @@ function WeekdayChips({ form, task }: RareFieldsProps): ReactNode {
           <Chip
             key={weekday}
             role="checkbox"
-            isCompact={textScale === 1}
+            isCompact={contentWidth / textScale >= WEEKDAY_ROW_MIN_WIDTH}
             label={formatWeekday(i18n, weekday, "shortWeekday")}
             accessibleName={formatWeekday(i18n, weekday, "weekday")}
             isSelected={selectedWeekdays.includes(weekday)}
