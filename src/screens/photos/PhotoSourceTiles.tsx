@@ -66,7 +66,14 @@ const styles = StyleSheet.create({
   tiles: { gap: SPACING.sm },
   row: { flexDirection: "row" },
   tile: { justifyContent: "center", gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.button },
-  sideBySideTile: { flex: 1, flexDirection: "column", gap: SPACING.xs, minHeight: TILE_HEIGHT },
+  sideBySideTile: {
+    flex: 1,
+    flexDirection: "column",
+    justifyContent: "flex-start",
+    gap: SPACING.xs,
+    minHeight: TILE_HEIGHT,
+    paddingTop: SPACING.lg + SPACING.xs,
+  },
   busyTile: { alignItems: "center", minHeight: TILE_HEIGHT },
   label: { flexShrink: 1, textAlign: "center" },
 });
