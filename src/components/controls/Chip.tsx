@@ -75,10 +75,16 @@ export function ChipGroup({ radioGroupLabel, children }: ChipGroupProps): ReactN
 
 const styles = StyleSheet.create({
   // The padding keeps the touch target taller than the pill, and spaces wrapped rows.
-  target: { maxWidth: "100%", paddingVertical: SPACING.xs, borderRadius: RADIUS.round },
+  target: {
+    // A column stretches the pill. With `flexGrow` in a row, Yoga would reserve a whole line for each chip.
+    flexDirection: "column",
+    alignItems: "stretch",
+    justifyContent: "center",
+    maxWidth: "100%",
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.round,
+  },
   pill: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
