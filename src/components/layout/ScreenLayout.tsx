@@ -13,6 +13,9 @@ import { MAX_CONTENT_WIDTH, SPACING } from "../../theme/tokens";
 /** The space at the end of scrolling content that lets it clear the add button and the snackbar. */
 export const FLOATING_CLEARANCE = 96;
 
+/** The space kept visible below the caret: the field's frame and two lines of its error. */
+const ERROR_CLEARANCE = 72;
+
 export interface ScreenLayoutProps {
   /** Stays at the top. */
   header?: ReactNode;
@@ -77,7 +80,7 @@ export function ScreenLayout({
               children
             ) : (
               <KeyboardAwareScrollView
-                bottomOffset={footerHeight + SPACING.xxl}
+                bottomOffset={footerHeight - bottomInset + ERROR_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
                   styles.content,
