@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -82,6 +82,9 @@ export function ScreenLayout({
               <KeyboardAwareScrollView
                 bottomOffset={footerHeight - bottomInset + ERROR_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
+                // A field that kept the focus out of view could not be focused again to show its error.
+                onScrollBeginDrag={Keyboard.dismiss}
+                disableScrollOnKeyboardHide
                 contentContainerStyle={[
                   styles.content,
                   { paddingBottom: footer ? SPACING.xl : FLOATING_CLEARANCE },
