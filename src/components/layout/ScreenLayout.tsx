@@ -94,7 +94,11 @@ export function ScreenLayout({
               </KeyboardAwareScrollView>
             )}
           </View>
-          <KeyboardStickyView enabled={!isList} offset={{ opened: bottomInset }} style={styles.bottomArea}>
+          <KeyboardStickyView
+            enabled={!isList && !hasTabBar}
+            offset={{ opened: bottomInset }}
+            style={styles.bottomArea}
+          >
             {bottomArea}
           </KeyboardStickyView>
         </View>
