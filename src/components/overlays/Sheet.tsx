@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,8 @@ import { IconButton } from "../controls/IconButton";
 import { useAnnouncement } from "../feedback/useAnnouncement";
 import { useCloseOverlay } from "./OverlayHost";
 import { useBackButton } from "./useBackButton";
+
+const MIN_HEIGHT_FOR_FIXED_HEADER = 480;
 
 interface SheetProps {
   title: string;
@@ -39,13 +41,15 @@ export function Sheet({
   const theme = useTheme();
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const closeOverlay = useCloseOverlay();
   const requestClose = onRequestClose ?? closeOverlay;
   useBackButton(requestClose);
   useAnnouncement(title);
 
-  // At large text a fixed header would leave no room for a field above the keyboard.
-  const isHeaderFixed = isList || (hasCloseButton && !theme.isStacked);
+  // At large text or in landscape, a fixed header would leave no room for a field above the keyboard.
+  const isCrowded = theme.isStacked || windowHeight < MIN_HEIGHT_FOR_FIXED_HEADER;
+  const isHeaderFixed = isList || (hasCloseButton && !isCrowded);
   const header = (
     <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
       <AppText
