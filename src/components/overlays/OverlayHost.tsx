@@ -12,6 +12,7 @@ type ShowOverlay = (content: ReactNode) => () => void;
 
 const ShowOverlayContext = createContext<ShowOverlay | undefined>(undefined);
 const CloseOverlayContext = createContext<(() => void) | undefined>(undefined);
+const IsCoveredContext = createContext(false);
 
 /**
  * Overlays are ordinary views, not native modals: iOS refuses to present the camera or the share
@@ -50,7 +51,7 @@ function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNod
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
       style={StyleSheet.absoluteFill}
     >
-      {children}
+      <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
     </View>
   );
 }
@@ -71,6 +72,11 @@ export function useOverlay(): ShowOverlay {
     },
     [showOverlay],
   );
+}
+
+/** Returns whether an overlay lies above the calling component. */
+export function useIsCovered(): boolean {
+  return use(IsCoveredContext);
 }
 
 export function useCloseOverlay(): () => void {

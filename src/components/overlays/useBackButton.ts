@@ -1,10 +1,13 @@
 import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Takes over Android's back button while `onBack` is defined. The handler that was mounted last wins. */
+import { useIsCovered } from "./OverlayHost";
+
+/** Takes over Android's back button while `onBack` is defined and no overlay covers the caller. */
 export function useBackButton(onBack: (() => void) | undefined): void {
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (Platform.OS !== "android" || !onBack) {
+    if (Platform.OS !== "android" || !onBack || isCovered) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -12,5 +15,5 @@ export function useBackButton(onBack: (() => void) | undefined): void {
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isCovered, onBack]);
 }
