@@ -10,7 +10,11 @@ interface Overlay {
 /** Shows `content` above the whole app, and returns the function that closes it. */
 type ShowOverlay = (content: ReactNode) => () => void;
 
+/** Hides the open overlays and keeps their state. Returns the function that shows them again. */
+type SuspendOverlays = () => () => void;
+
 const ShowOverlayContext = createContext<ShowOverlay | undefined>(undefined);
+const SuspendOverlaysContext = createContext<SuspendOverlays | undefined>(undefined);
 const CloseOverlayContext = createContext<(() => void) | undefined>(undefined);
 const IsCoveredContext = createContext(false);
 
@@ -20,6 +24,7 @@ const IsCoveredContext = createContext(false);
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [overlays, setOverlays] = useState<readonly Overlay[]>([]);
+  const [lastSuspendedKey, setLastSuspendedKey] = useState(0);
   const lastKey = useRef(0);
 
   const showOverlay = useCallback<ShowOverlay>((content) => {
@@ -31,11 +36,24 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
     return close;
   }, []);
 
+  const suspendOverlays = useCallback<SuspendOverlays>(() => {
+    Keyboard.dismiss();
+    setLastSuspendedKey(lastKey.current);
+    return () => setLastSuspendedKey((current) => Math.min(current, lastSuspendedKey));
+  }, [lastSuspendedKey]);
+
+  const topOverlay = overlays.filter(({ key }) => key > lastSuspendedKey).at(-1);
   return (
     <ShowOverlayContext value={showOverlay}>
-      <Layer isCovered={overlays.length > 0}>{children}</Layer>
+      <SuspendOverlaysContext value={suspendOverlays}>
+        <Layer isCovered={topOverlay !== undefined}>{children}</Layer>
+      </SuspendOverlaysContext>
       {overlays.map((overlay) => (
-        <Layer key={overlay.key} isCovered={overlay !== overlays.at(-1)}>
+        <Layer
+          key={overlay.key}
+          isCovered={overlay !== topOverlay}
+          isHidden={overlay.key <= lastSuspendedKey}
+        >
           <CloseOverlayContext value={overlay.close}>{overlay.content}</CloseOverlayContext>
         </Layer>
       ))}
@@ -43,13 +61,19 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Layer({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactNode {
+interface LayerProps {
+  isCovered: boolean;
+  isHidden?: boolean;
+  children: ReactNode;
+}
+
+function Layer({ isCovered, isHidden = false, children }: LayerProps): ReactNode {
   return (
     <View
       collapsable={false}
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
     >
       <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
     </View>
@@ -86,3 +110,15 @@ export function useCloseOverlay(): () => void {
   }
   return close;
 }
+
+export function useSuspendOverlays(): SuspendOverlays {
+  const suspendOverlays = use(SuspendOverlaysContext);
+  if (!suspendOverlays) {
+    throw new Error("useSuspendOverlays was called outside the screens of an OverlayHost");
+  }
+  return suspendOverlays;
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+});

@@ -113,6 +113,20 @@ describe("a tap on a notification", () => {
     expect(screen.getByDisplayValue("Buy stamps")).toBeOnTheScreen();
   });
 
+  test("shows the record in place of an open sheet, which then returns with its input", async () => {
+    const services = await renderApp({ data: { tasks: [task] } });
+    await openTab("Shopping");
+    await pressButton("New list");
+    await typeText("Name of the list", "Picnic");
+
+    await runDeviceEvent(() => services.notifier.respond(deliverUntil(services, task.dueAt)[0].id, "open"));
+    expect(screen.getByDisplayValue("Call the dentist")).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue("Picnic")).toBeNull();
+    await pressButton("Close");
+
+    expect(screen.getByDisplayValue("Picnic")).toBeOnTheScreen();
+  });
+
   test("opens nothing for a deleted record", async () => {
     const services = terminateApp(await renderApp());
     const data = { collection: "tasks", recordId: task.id, dueAt: task.dueAt };
