@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Rückgängig",
   tryAgain: "Erneut versuchen",
   moreOptions: "Weitere Optionen",
-  none: "Keine",
   note: "Notiz",
   date: "Datum",
   time: "Uhrzeit",

@@ -12,7 +12,6 @@ export const common = {
   undo: "Undo",
   tryAgain: "Try again",
   moreOptions: "More options",
-  none: "None",
   note: "Note",
   date: "Date",
   time: "Time",

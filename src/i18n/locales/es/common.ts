@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Deshacer",
   tryAgain: "Reintentar",
   moreOptions: "Más opciones",
-  none: "Ninguno",
   note: "Nota",
   date: "Fecha",
   time: "Hora",

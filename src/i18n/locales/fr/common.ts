@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Annuler",
   tryAgain: "Réessayer",
   moreOptions: "Plus d’options",
-  none: "Aucun",
   note: "Note",
   date: "Date",
   time: "Heure",

@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Annulla",
   tryAgain: "Riprova",
   moreOptions: "Altre opzioni",
-  none: "Nessuno",
   note: "Nota",
   date: "Data",
   time: "Ora",

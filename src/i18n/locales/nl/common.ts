@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Ongedaan maken",
   tryAgain: "Opnieuw proberen",
   moreOptions: "Meer opties",
-  none: "Geen",
   note: "Notitie",
   date: "Datum",
   time: "Tijd",

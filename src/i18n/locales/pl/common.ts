@@ -15,7 +15,6 @@ export const common: Translation<typeof english> = {
   undo: "Cofnij",
   tryAgain: "Spróbuj ponownie",
   moreOptions: "Więcej opcji",
-  none: "Brak",
   note: "Notatka",
   date: "Data",
   time: "Godzina",
