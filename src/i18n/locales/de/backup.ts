@@ -17,11 +17,11 @@ export const backup: Translation<typeof english> = {
   },
   make: {
     action: "Sicherung erstellen",
-    progress: "Sicherung wird erstellt…",
+    progress: "Sicherung wird erstellt …",
     ready: "Deine Sicherung ist fertig",
     share: "Speichern oder teilen",
-    saveToDirectory: "In einem Ordner speichern",
-    saving: "Sicherung wird gespeichert…",
+    saveToDirectory: "In Ordner speichern",
+    saving: "Sicherung wird gespeichert …",
     savedQuestion: "Hast du die Sicherung gespeichert?",
     savedExplanation:
       "Nidelo sieht nicht, wo die Datei gelandet ist. Am sichersten liegt sie außerhalb dieses Handys.",
@@ -35,7 +35,7 @@ export const backup: Translation<typeof english> = {
   },
   restore: {
     action: "Sicherung einspielen",
-    checking: "Sicherung wird geprüft…",
+    checking: "Sicherung wird geprüft …",
     question: "Diese Sicherung einspielen?",
     madeOn: "Erstellt am %{date} um %{time}",
     missingPhotos: {
@@ -46,7 +46,7 @@ export const backup: Translation<typeof english> = {
     backUpFirst: "Erst aktuelle Daten sichern",
     backedUp: "Deine aktuellen Daten sind gesichert.",
     confirm: "Einspielen",
-    progress: "Wird eingespielt…",
+    progress: "Wird eingespielt …",
     done: "Deine Sicherung ist eingespielt",
     failed: "Es wurde nichts geändert",
   },
@@ -95,7 +95,7 @@ export const backup: Translation<typeof english> = {
       "Diese Sicherung ist beschädigt. Versuche es mit der Originaldatei oder einer früheren Sicherung.",
     newerVersion:
       "Diese Sicherung stammt aus einer neueren Version von Nidelo. Aktualisiere die App und versuche es erneut.",
-    invalidField: "Bei einem Eintrag dieser Sicherung fehlt eine Angabe oder ist ungültig.",
+    invalidField: "Ein Eintrag dieser Sicherung hat eine fehlende oder ungültige Angabe.",
     impossibleDate:
       "Ein Eintrag dieser Sicherung hat eine unmögliche oder unlesbare Datums- oder Zeitangabe.",
     duplicateId: "Zwei Einträge dieser Sicherung haben dieselbe Kennung.",
@@ -111,7 +111,7 @@ export const backup: Translation<typeof english> = {
       "Die Datei ließ sich nicht öffnen. Speichere sie zuerst auf diesem Handy, prüfe den freien Speicherplatz und versuche es erneut.",
     writeFailed:
       "Dein Handy konnte die Daten nicht speichern. Prüfe, ob noch Speicherplatz frei ist, und versuche es erneut.",
-    shareFailed: "Das Teilen ließ sich nicht öffnen. Versuche es gleich noch einmal.",
+    shareFailed: "Das Teilen hat nicht geklappt. Versuche es gleich noch einmal.",
     nothingReadable: "Gerade ließ sich nichts lesen. Starte dein Handy neu und versuche es erneut.",
   },
 };

@@ -3,7 +3,7 @@ import type { lock as english } from "../en/lock";
 
 export const lock: Translation<typeof english> = {
   prompt: "Dokumente entsperren",
-  promptFailed: "Dein Handy konnte nicht prüfen, ob du es bist. Versuch es noch einmal.",
+  promptFailed: "Dein Handy konnte nicht prüfen, ob du es bist. Versuche es noch einmal.",
   unlock: "Entsperren",
   title: "Deine Dokumente sind gesperrt",
   message: "Öffne sie mit Gesicht, Fingerabdruck oder Code.",

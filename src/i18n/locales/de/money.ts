@@ -9,14 +9,14 @@ export const money: Translation<typeof english> = {
   otherCurrencies: "Weitere Währungen",
   noCurrency: {
     title: "Keine Währung gefunden",
-    message: "Versuch es mit dem Code aus drei Buchstaben, etwa USD.",
+    message: "Versuche es mit dem Code aus drei Buchstaben, etwa USD.",
     action: "Alle Währungen zeigen",
   },
   errors: {
     empty: "Gib den Betrag ein.",
     negative: "Schreib den Betrag ohne Minuszeichen.",
     zero: "Gib eine Zahl über 0 ein.",
-    malformed: "Schreib die Zahl wie %{example}.",
+    malformed: "Schreib die Zahl so: %{example}.",
     noDecimals: "Diese Währung hat keine Nachkommastellen. Gib eine ganze Zahl ein.",
     tooManyDecimals: "Verwende höchstens %{digits} Nachkommastellen.",
     tooLarge: "Gib eine Zahl bis %{maximum} ein.",

@@ -12,8 +12,8 @@ export const onboarding: Translation<typeof english> = {
     message: "Du kannst das jederzeit ändern. Dabei geht nichts verloren.",
   },
   currency: {
-    title: "Womit bezahlst du meistens?",
-    message: "Jeder Beleg kann trotzdem eine eigene Währung haben.",
+    title: "Welche Währung nutzt du?",
+    message: "Jeder Beleg kann trotzdem seine eigene haben.",
   },
   contact: {
     title: "Wen möchtest du im Notfall anrufen?",

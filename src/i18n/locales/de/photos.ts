@@ -9,18 +9,19 @@ export const photos: Translation<typeof english> = {
   replace: "Ersetzen",
   replaceTitle: "Foto ersetzen",
   remove: "Entfernen",
-  adding: "Foto wird hinzugefügt …",
+  adding: "Foto wird hinzugefügt …",
   missing: "Dieses Foto fehlt",
   missingMessage: "Es ist nicht mehr auf diesem Handy. Geh zurück, um ein neues hinzuzufügen.",
-  shareFailed: "Das Foto ließ sich nicht teilen. Versuch es noch einmal.",
-  openSettings: "Einstellungen öffnen",
+  shareFailed: "Das Foto ließ sich nicht teilen. Versuche es noch einmal.",
+  openSettings: "Handy-Einstellungen",
   failures: {
     cameraDenied:
       "Nidelo darf die Kamera nicht nutzen. Du kannst das in den Einstellungen des Handys erlauben oder ein Foto auswählen.",
     galleryDenied:
       "Nidelo darf deine Fotos nicht öffnen. Du kannst das in den Einstellungen des Handys erlauben.",
-    cameraFailed: "Die Kamera hat gerade nicht funktioniert. Versuch es noch einmal oder wähle ein Foto aus.",
-    galleryFailed: "Das Foto ließ sich nicht öffnen. Versuch es noch einmal oder nimm ein neues auf.",
+    cameraFailed:
+      "Die Kamera hat gerade nicht funktioniert. Versuche es noch einmal oder wähle ein Foto aus.",
+    galleryFailed: "Das Foto ließ sich nicht öffnen. Versuche es noch einmal oder nimm ein neues auf.",
     importFailed:
       "Das Foto ließ sich nicht hinzufügen. Prüfe, ob dein Handy freien Speicher hat, oder nimm ein anderes.",
   },

@@ -15,6 +15,6 @@ export const pickers: Translation<typeof english> = {
   hour: "Stunde",
   minute: "Minute",
   dayPeriod: "Tageshälfte",
-  am: "vormittags",
-  pm: "nachmittags",
+  am: "AM",
+  pm: "PM",
 };

@@ -38,7 +38,7 @@ export const receipts: Translation<typeof english> = {
   },
   noResults: {
     title: "Kein Beleg passt",
-    message: "Versuch ein anderes Wort oder weniger Filter.",
+    message: "Versuche ein anderes Wort oder weniger Filter.",
     action: "Alle Belege zeigen",
   },
   warranty: {
@@ -71,6 +71,6 @@ export const receipts: Translation<typeof english> = {
     save: "In Ordner speichern",
     saved: "Die CSV-Datei ist gespeichert",
     failed:
-      "Der Export hat nicht geklappt. Prüfe, ob auf deinem Handy Speicher frei ist, und versuch es noch einmal.",
+      "Der Export hat nicht geklappt. Prüfe, ob auf deinem Handy Speicher frei ist, und versuche es noch einmal.",
   },
 };

@@ -18,7 +18,7 @@ export const recovery: Translation<typeof english> = {
         "Deine Daten stammen aus einer neueren Version. Alles ist noch da und öffnet sich, sobald du die App aktualisierst.",
     },
   },
-  retryFailed: "Deine Daten lassen sich noch nicht öffnen.",
+  retryFailed: "Deine Daten lassen sich weiterhin nicht öffnen.",
   export: "Lesbares exportieren",
   exportReady: "Das ließ sich lesen",
   recoveredList: "Gerettete Artikel",

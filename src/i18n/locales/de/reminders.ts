@@ -9,7 +9,7 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Erinnerung am %{date} um %{time}, dann um %{nextTime}.",
     thenOnDateAtTime: "Erinnerung am %{date} um %{time}, dann am %{nextDate} um %{nextTime}.",
     passed: "Keine Erinnerung: Der Zeitpunkt ist schon vorbei.",
-    earlyOmitted: "Die frühere Erinnerung entfällt, damit sie nicht mit der Einnahme davor verwechselt wird.",
+    earlyOmitted: "Die Vorab-Erinnerung entfällt, damit sie nicht mit der Dosis davor verwechselt wird.",
     off: "Dein Handy zeigt sie erst, wenn du Erinnerungen in den Einstellungen einschaltest.",
   },
   actions: {
@@ -19,9 +19,9 @@ export const reminders: Translation<typeof english> = {
   notification: {
     dayAndTime: "%{date} um %{time}",
     earlyTitle: "Demnächst: %{title}",
-    earlyMedicine: "Es ist noch nicht so weit. Geplant für %{when}.",
+    earlyMedicine: "Diese Dosis ist noch nicht fällig. Geplant für %{when}.",
     again: "Steht noch auf deiner Liste: %{when}",
-    againMedicine: "Schon genommen? Dann tippe nur auf „Erledigt“. Es ist dieselbe Einnahme: %{when}.",
+    againMedicine: "Schon genommen? Dann tippe nur auf „Erledigt“. Es ist dieselbe Dosis: %{when}.",
     beforeExpiry: "Läuft am %{date} ab.",
     onExpiry: "Läuft heute ab, am %{date}.",
     lockedTitle: "Bitte prüfe ein Dokument",
@@ -39,7 +39,8 @@ export const reminders: Translation<typeof english> = {
   },
   banner: {
     off: "Erinnerungen sind aus. Aufgaben werden gespeichert, aber dein Handy meldet sich nicht.",
-    blocked: "Dein Handy blendet Erinnerungen aus. Schalte sie in seinen Einstellungen für Nidelo ein.",
+    blocked:
+      "Dein Handy blendet Erinnerungen aus. Schalte in seinen Einstellungen für Nidelo „Erinnerungen“ ein.",
     failed: "Dein Handy konnte einige Erinnerungen nicht stellen. Es ist trotzdem alles gespeichert.",
     turnOn: "Einschalten",
   },
@@ -57,7 +58,7 @@ export const reminders: Translation<typeof english> = {
     title: "Wenn eine Erinnerung zu spät kommt",
     introduction:
       "Dein Handy stellt die Erinnerungen zu, und einige seiner Einstellungen können sie aufhalten. Sie heißen je nach Handy etwas anders.",
-    openSettings: "Handy-Einstellungen öffnen",
+    openSettings: "Handy-Einstellungen",
     tips: {
       sound: {
         title: "Ton erlauben",
@@ -77,7 +78,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Nidelo ab und zu öffnen",
-        text: "Ein Handy fasst nur eine begrenzte Zahl an Erinnerungen, und jedes Öffnen füllt sie auf. Öffne die App auch auf Reisen, damit sie der Ortszeit folgen.",
+        text: "Ein Handy fasst nur eine begrenzte Zahl an Erinnerungen, und jedes Öffnen füllt sie auf. Öffne die App auch auf Reisen, damit die Erinnerungen der Ortszeit folgen.",
       },
     },
   },

@@ -24,18 +24,18 @@ export const shopping: Translation<typeof english> = {
   menu: {
     open: "Mehr",
     openFor: "Mehr zu „%{name}“",
-    clearChecked: "Abgehakte entfernen",
+    clearChecked: "Abgehakte löschen",
     uncheckAll: "Alle Haken entfernen",
     rename: "Liste umbenennen",
     delete: "Liste löschen",
   },
   clearQuestion: {
-    one: "%{count} abgehakten Artikel entfernen?",
-    other: "%{count} abgehakte Artikel entfernen?",
+    one: "%{count} abgehakten Artikel löschen?",
+    other: "%{count} abgehakte Artikel löschen?",
   },
   cleared: {
-    one: "%{count} Artikel entfernt",
-    other: "%{count} Artikel entfernt",
+    one: "%{count} Artikel gelöscht",
+    other: "%{count} Artikel gelöscht",
   },
   added: {
     one: "%{count} Artikel hinzugefügt",

@@ -4,7 +4,7 @@ import type { spending as english } from "../en/spending";
 export const spending: Translation<typeof english> = {
   chooseMonth: "%{month}, Monat wählen",
   thisMonth: "Dieser Monat",
-  chart: "Ausgaben in sechs Monaten",
+  chart: "Ausgaben über sechs Monate",
   change: {
     less: "%{amount} weniger als im %{month}",
     more: "%{amount} mehr als im %{month}",
@@ -31,6 +31,6 @@ export const spending: Translation<typeof english> = {
       other: "%{count} Rechnungen und Abos",
     },
     explanation:
-      "Ein Durchschnitt aus deinen wiederkehrenden Aufgaben. Zur Summe zählt eine Rechnung erst, wenn du sie zu den Ausgaben hinzufügst.",
+      "Ein Durchschnitt aus deinen wiederkehrenden Aufgaben. Zur Summe zählt eine Rechnung erst, wenn du sie als Ausgabe erfasst.",
   },
 };

@@ -68,7 +68,7 @@ export const tasks: Translation<typeof english> = {
       other: "Diese %{count} Aufgaben diesmal auslassen?",
     },
     message:
-      "Wiederkehrende Aufgaben werden nicht bis zu ihrem nächsten Termin verschoben, Medikamente gar nicht. Spätere Termine bleiben, wie sie sind.",
+      "Wiederkehrende Aufgaben werden nicht auf ihren nächsten Termin verschoben, Medikamente gar nicht. Spätere Termine bleiben, wie sie sind.",
   },
   empty: {
     title: "Noch keine Aufgaben",
@@ -103,13 +103,13 @@ export const tasks: Translation<typeof english> = {
   whichDose: {
     title: "Welche Dosis hast du genommen?",
     message:
-      "Eine frühere Dosis von „%{title}“ ist noch nicht abgehakt, und die heutige ist noch nicht dran.",
+      "Eine frühere Dosis von „%{title}“ ist nicht als genommen markiert, und die heutige ist noch nicht fällig.",
   },
   laterDose: {
     title: "Diese Dosis ist nicht für heute",
     message:
-      "Die nächste Dosis von „%{title}“ ist am %{date}. Wenn du sie jetzt abhakst, kommt an dem Tag keine Erinnerung.",
-    confirm: "Dosis vom %{date} abhaken",
+      "Die nächste Dosis von „%{title}“ ist am %{date}. Wenn du sie jetzt als genommen markierst, kommt an dem Tag keine Erinnerung.",
+    confirm: "%{date} als genommen markieren",
   },
   notices: {
     done: "„%{title}“ erledigt",
