@@ -8,11 +8,11 @@ export const backup: Translation<typeof english> = {
   notNow: "Plus tard",
   last: {
     never: "Aucune pour l’instant",
-    today: "La dernière date d’aujourd’hui",
-    onDate: "La dernière date du %{date}",
+    today: "Dernière : aujourd’hui",
+    onDate: "Dernière : %{date}",
   },
   reminder: {
-    message: "Vos derniers changements ne sont que sur ce téléphone. Une sauvegarde les met à l’abri.",
+    message: "Vos dernières modifications ne sont que sur ce téléphone. Une sauvegarde les met à l’abri.",
     action: "Sauvegarder",
   },
   make: {
@@ -43,7 +43,7 @@ export const backup: Translation<typeof english> = {
       other: "Il manque %{count} photos dans le fichier. Les éléments concernés seront restaurés sans elles.",
     },
     replacesEverything: "Tout ce que contient Nidelo sera remplacé, sans retour possible.",
-    backUpFirst: "Sauvegarder d’abord mes données",
+    backUpFirst: "Sauvegarder d’abord",
     backedUp: "Vos données actuelles sont sauvegardées.",
     confirm: "Restaurer",
     progress: "Restauration en cours…",
@@ -93,7 +93,7 @@ export const backup: Translation<typeof english> = {
       "Cette sauvegarde est incomplète. Copiez ou téléchargez à nouveau le fichier, puis réessayez.",
     damaged: "Cette sauvegarde est endommagée. Essayez le fichier d’origine ou une sauvegarde plus ancienne.",
     newerVersion:
-      "Cette sauvegarde vient d’une version plus récente de Nidelo. Mettez l’application à jour, puis réessayez.",
+      "Cette sauvegarde vient d’une version plus récente de Nidelo. Mettez l’app à jour, puis réessayez.",
     invalidField: "Un élément de cette sauvegarde a une information manquante ou non valide.",
     impossibleDate: "Un élément de cette sauvegarde a une date ou une heure impossible ou illisible.",
     duplicateId: "Deux éléments de cette sauvegarde ont le même identifiant.",
@@ -105,7 +105,7 @@ export const backup: Translation<typeof english> = {
     recordTooLarge: "Un élément dépasse les 100 ko permis dans une sauvegarde.",
     nestedTooDeeply:
       "Ce fichier compte plus de 16 niveaux imbriqués, ce qui n’arrive jamais dans une sauvegarde Nidelo.",
-    tooManyRecords: "Il y a plus que les 100 000 éléments qu’une sauvegarde peut contenir.",
+    tooManyRecords: "Une sauvegarde ne peut pas contenir plus de 100 000 éléments.",
     readFailed:
       "Le fichier n’a pas pu être ouvert. Enregistrez-le d’abord sur ce téléphone, vérifiez l’espace libre, puis réessayez.",
     writeFailed: "Le téléphone n’a pas pu enregistrer les données. Vérifiez l’espace libre, puis réessayez.",

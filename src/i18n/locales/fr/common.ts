@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   },
   deleted: "Supprimé : « %{name} »",
   deleteQuestion: "Supprimer « %{name} » ?",
-  deleteExplanation: "Tout reste 30 jours dans « Supprimés récemment », dans les réglages.",
+  deleteExplanation: "Tout reste 30 jours dans « Supprimés récemment », dans les Réglages.",
   saveFailed: "L’enregistrement n’a pas abouti. Vérifiez l’espace libre du téléphone, puis réessayez.",
   tooLong: {
     one: "%{count} caractère au maximum.",

@@ -18,7 +18,7 @@ export const home: Translation<typeof english> = {
   call: {
     label: "Appel d’urgence",
     setUp: "Choisir qui appeler",
-    failedTitle: "L’application Téléphone ne s’est pas ouverte",
+    failedTitle: "L’app Téléphone ne s’est pas ouverte",
     failedMessage: "Appelez ce numéro depuis n’importe quel téléphone :",
   },
 };

@@ -3,7 +3,7 @@ import type { lock as english } from "../en/lock";
 
 export const lock: Translation<typeof english> = {
   prompt: "Déverrouiller vos documents",
-  promptFailed: "Votre téléphone n’a pas pu vérifier votre identité. Veuillez réessayer.",
+  promptFailed: "Votre téléphone n’a pas pu vérifier votre identité. Réessayez.",
   unlock: "Déverrouiller",
   title: "Vos documents sont verrouillés",
   message: "Ouvrez-les avec votre visage, votre empreinte ou votre code.",

@@ -16,7 +16,7 @@ export const onboarding: Translation<typeof english> = {
     message: "Chaque reçu pourra tout de même avoir la sienne.",
   },
   contact: {
-    title: "Qui appeler en cas de besoin ?",
+    title: "Qui appeler en cas d’urgence ?",
     message:
       "Cette personne aura un grand bouton d’appel sur votre accueil. Vous pouvez aussi le faire plus tard.",
   },

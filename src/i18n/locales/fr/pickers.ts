@@ -15,6 +15,6 @@ export const pickers: Translation<typeof english> = {
   hour: "Heure",
   minute: "Minutes",
   dayPeriod: "Moment de la journée",
-  am: "matin",
-  pm: "après-midi",
+  am: "AM",
+  pm: "PM",
 };

@@ -25,7 +25,7 @@ export const receipts: Translation<typeof english> = {
     leisure: "Loisirs",
     other: "Autre",
   },
-  search: "Chercher magasin ou note",
+  search: "Magasin ou note",
   filters: {
     allCategories: "Toutes les catégories",
     allMonths: "Tous les mois",

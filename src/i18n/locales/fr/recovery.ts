@@ -25,7 +25,7 @@ export const recovery: Translation<typeof english> = {
   recoveredPhoto: "Photo récupérée %{number}",
   startAgain: {
     action: "Recommencer",
-    question: "Recommencer avec une application vide ?",
+    question: "Recommencer avec une app vide ?",
     explanation:
       "Ce qui reste, photos comprises, sera supprimé définitivement. Pour le garder, exportez-le d’abord.",
     confirm: "Supprimer et recommencer",

@@ -9,8 +9,8 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Rappel le %{date} à %{time}, puis à %{nextTime}.",
     thenOnDateAtTime: "Rappel le %{date} à %{time}, puis le %{nextDate} à %{nextTime}.",
     passed: "Pas de rappel : son heure est déjà passée.",
-    earlyOmitted: "Le rappel anticipé est omis, pour ne pas être confondu avec la prise précédente.",
-    off: "Votre téléphone ne l’affichera qu’une fois les rappels activés dans les réglages.",
+    earlyOmitted: "Le rappel anticipé est omis, pour ne pas être confondu avec la dose précédente.",
+    off: "Votre téléphone ne l’affichera qu’une fois les rappels activés dans les Réglages de Nidelo.",
   },
   actions: {
     done: "Fait",
@@ -19,14 +19,14 @@ export const reminders: Translation<typeof english> = {
   notification: {
     dayAndTime: "%{date} à %{time}",
     earlyTitle: "À venir : %{title}",
-    earlyMedicine: "Ce n’est pas encore l’heure. Prise prévue %{when}.",
+    earlyMedicine: "Ce n’est pas encore l’heure. Dose prévue %{when}.",
     again: "Toujours sur votre liste : %{when}",
-    againMedicine: "Déjà pris ? Touchez simplement « Fait ». Il s’agit de la même prise : %{when}.",
+    againMedicine: "Déjà pris ? Touchez simplement « Fait ». Il s’agit de la même dose : %{when}.",
     beforeExpiry: "Expire le %{date}.",
     onExpiry: "Expire aujourd’hui, le %{date}.",
     lockedTitle: "Un document est à vérifier",
     lockedBody: "Ouvrez Nidelo pour voir lequel.",
-    warranty: "La garantie prend fin le %{date}.",
+    warranty: "La garantie expire le %{date}.",
     openAppTitle: "D’autres rappels vous attendent",
     openAppBody: "Ouvrez Nidelo pour voir la suite et continuer à les recevoir.",
     testTitle: "Les rappels fonctionnent",
@@ -35,7 +35,7 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Activer les rappels ?",
     message: "Pour vous prévenir à temps, Nidelo a besoin de l’autorisation d’afficher des notifications.",
-    notNow: "Pas maintenant",
+    notNow: "Plus tard",
   },
   banner: {
     off: "Les rappels sont désactivés. Les tâches sont enregistrées, mais votre téléphone ne vous préviendra pas.",
@@ -58,7 +58,7 @@ export const reminders: Translation<typeof english> = {
     title: "Si un rappel est en retard",
     introduction:
       "C’est votre téléphone qui affiche les rappels, et certains réglages peuvent les retenir. Leur nom varie un peu selon le modèle.",
-    openSettings: "Ouvrir les réglages du téléphone",
+    openSettings: "Réglages du téléphone",
     tips: {
       sound: {
         title: "Autorisez le son",

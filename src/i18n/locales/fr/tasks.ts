@@ -3,7 +3,7 @@ import type { tasks as english } from "../en/tasks";
 
 export const tasks: Translation<typeof english> = {
   newTask: "Nouvelle tâche",
-  addFirst: "Ajouter votre première tâche",
+  addFirst: "Ajouter une tâche",
   allDay: "Toute la journée",
   snoozedUntil: "Nouveau rappel à %{time}",
   completedFor: "Pour le %{date}",
@@ -60,15 +60,15 @@ export const tasks: Translation<typeof english> = {
     reopen: "Pas fait",
     moveToToday: "Reporter à aujourd’hui",
     moveToTomorrow: "Reporter à demain",
-    skip: "Passer cette fois",
+    skip: "Ignorer cette fois",
   },
   skipQuestion: {
     title: {
-      one: "Passer cette tâche cette fois ?",
-      other: "Passer ces %{count} tâches cette fois ?",
+      one: "Ignorer cette tâche pour cette fois ?",
+      other: "Ignorer ces %{count} tâches pour cette fois ?",
     },
     message:
-      "Une tâche répétée ne se reporte pas jusqu’à sa prochaine date, et un médicament ne se reporte jamais. Les dates suivantes ne changent pas.",
+      "Une tâche récurrente ne se reporte pas sur sa prochaine date, et un médicament ne se reporte jamais. Les dates suivantes ne changent pas.",
   },
   empty: {
     title: "Pas encore de tâches",
@@ -83,7 +83,7 @@ export const tasks: Translation<typeof english> = {
     message: "Les tâches que vous cochez se retrouvent ici.",
   },
   card: {
-    title: "À venir",
+    title: "À suivre",
     overdue: {
       one: "%{count} en retard",
       other: "%{count} en retard",
@@ -103,13 +103,13 @@ export const tasks: Translation<typeof english> = {
   whichDose: {
     title: "Quelle dose avez-vous prise ?",
     message:
-      "Une dose précédente de « %{title} » n’est pas cochée, et ce n’est pas encore l’heure de celle d’aujourd’hui.",
+      "Une dose précédente de « %{title} » n’est pas marquée comme prise, et ce n’est pas encore l’heure de celle d’aujourd’hui.",
   },
   laterDose: {
     title: "Cette dose n’est pas pour aujourd’hui",
     message:
-      "La prochaine dose de « %{title} » est prévue le %{date}. Si vous la cochez maintenant, il n’y aura pas de rappel ce jour-là.",
-    confirm: "Cocher la dose du %{date}",
+      "La prochaine dose de « %{title} » est prévue le %{date}. Si vous la marquez comme prise maintenant, il n’y aura pas de rappel ce jour-là.",
+    confirm: "Marquer celle du %{date} comme prise",
   },
   notices: {
     done: "« %{title} » : c’est fait",
@@ -118,8 +118,8 @@ export const tasks: Translation<typeof english> = {
     snoozed: "« %{title} » : nouveau rappel à %{time}",
     skippedWithNext: "« %{title} » : pas cette fois. Prochaine fois le %{date}.",
     skipped: {
-      one: "%{count} tâche passée",
-      other: "%{count} tâches passées",
+      one: "%{count} tâche ignorée",
+      other: "%{count} tâches ignorées",
     },
     movedOne: {
       today: "« %{title} » passe à aujourd’hui",
