@@ -37,13 +37,13 @@ export const backup: Translation<typeof english> = {
     action: "Restaurar una copia",
     checking: "Comprobando la copia…",
     question: "¿Restaurar esta copia?",
-    madeOn: "Hecha el %{date}, %{time}",
+    madeOn: "Hecha el %{date} (%{time})",
     missingPhotos: {
       one: "En el archivo falta %{count} foto. Su elemento se restaura sin ella.",
       other: "En el archivo faltan %{count} fotos. Sus elementos se restauran sin ellas.",
     },
     replacesEverything: "Sustituye todo lo que hay ahora en Nidelo y no se puede deshacer.",
-    backUpFirst: "Copiar antes mis datos actuales",
+    backUpFirst: "Hacer antes una copia",
     backedUp: "Tus datos actuales ya tienen copia.",
     confirm: "Restaurar",
     progress: "Restaurando…",
@@ -91,7 +91,7 @@ export const backup: Translation<typeof english> = {
     incomplete: "Esta copia está incompleta. Copia o descarga el archivo otra vez y vuelve a intentarlo.",
     damaged: "Esta copia está dañada. Prueba con el archivo original o con una copia anterior.",
     newerVersion:
-      "Esta copia es de una versión más reciente de Nidelo. Actualiza la aplicación y vuelve a intentarlo.",
+      "Esta copia es de una versión más reciente de Nidelo. Actualiza la app y vuelve a intentarlo.",
     invalidField: "Un elemento de esta copia tiene un dato que falta o no es válido.",
     impossibleDate: "Un elemento de esta copia tiene una fecha u hora que no existe o no se puede leer.",
     duplicateId: "Dos elementos de esta copia tienen el mismo identificador.",
@@ -108,7 +108,7 @@ export const backup: Translation<typeof english> = {
       "No se ha podido abrir el archivo. Guárdalo antes en este teléfono, comprueba que hay espacio y vuelve a intentarlo.",
     writeFailed:
       "El teléfono no ha podido guardar los datos. Comprueba que tiene espacio y vuelve a intentarlo.",
-    shareFailed: "No se ha abierto el menú de compartir. Inténtalo de nuevo en un momento.",
+    shareFailed: "No se ha abierto el menú de compartir. Vuelve a intentarlo en un momento.",
     nothingReadable: "Ahora mismo no se ha podido leer nada. Reinicia el teléfono y vuelve a intentarlo.",
   },
 };

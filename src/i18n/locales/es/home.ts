@@ -14,11 +14,11 @@ export const home: Translation<typeof english> = {
     receipt: "Recibo",
     document: "Documento",
   },
-  addReminder: "Añadir un recordatorio",
+  addReminder: "Nuevo recordatorio",
   call: {
     label: "Llamada de emergencia",
     setUp: "Elige a quién llamar",
-    failedTitle: "No se ha abierto el teléfono",
+    failedTitle: "La app Teléfono no se ha abierto",
     failedMessage: "Llama a este número desde cualquier teléfono:",
   },
 };

@@ -3,7 +3,7 @@ import type { lock as english } from "../en/lock";
 
 export const lock: Translation<typeof english> = {
   prompt: "Desbloquea tus documentos",
-  promptFailed: "El teléfono no ha podido comprobar que eres tú. Inténtalo de nuevo.",
+  promptFailed: "El teléfono no ha podido comprobar que eres tú. Vuelve a intentarlo.",
   unlock: "Desbloquear",
   title: "Tus documentos están bloqueados",
   message: "Ábrelos con tu cara, tu huella o tu código.",

@@ -8,7 +8,7 @@ export const money: Translation<typeof english> = {
   suggestedCurrencies: "Sugeridas",
   otherCurrencies: "Otras monedas",
   noCurrency: {
-    title: "No se encontró esa moneda",
+    title: "Ninguna moneda coincide",
     message: "Prueba con su código de tres letras, como USD.",
     action: "Ver todas las monedas",
   },

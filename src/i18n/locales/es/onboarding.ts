@@ -16,7 +16,7 @@ export const onboarding: Translation<typeof english> = {
     message: "Cada recibo puede tener la suya.",
   },
   contact: {
-    title: "¿A quién quieres llamar si hace falta?",
+    title: "¿A quién llamarías en una emergencia?",
     message:
       "Esta persona tendrá un gran botón de llamada en tu pantalla de inicio. También puedes añadirla más tarde.",
   },

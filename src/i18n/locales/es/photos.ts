@@ -12,15 +12,15 @@ export const photos: Translation<typeof english> = {
   adding: "Añadiendo la foto…",
   missing: "Falta esta foto",
   missingMessage: "Ya no está en este teléfono. Vuelve atrás para añadir otra.",
-  shareFailed: "No se ha podido compartir la foto. Inténtalo de nuevo.",
-  openSettings: "Abrir los ajustes",
+  shareFailed: "No se ha podido compartir la foto. Vuelve a intentarlo.",
+  openSettings: "Ajustes del teléfono",
   failures: {
     cameraDenied:
       "Nidelo no tiene permiso para usar la cámara. Puedes dárselo en los ajustes del teléfono o elegir una foto.",
     galleryDenied:
       "Nidelo no tiene permiso para abrir tus fotos. Puedes dárselo en los ajustes del teléfono.",
-    cameraFailed: "La cámara no ha funcionado. Inténtalo de nuevo o elige una foto.",
-    galleryFailed: "No se ha abierto esa foto. Inténtalo de nuevo o haz una nueva.",
+    cameraFailed: "La cámara no ha funcionado. Vuelve a intentarlo o elige una foto.",
+    galleryFailed: "No se ha abierto esa foto. Vuelve a intentarlo o haz una nueva.",
     importFailed:
       "No se ha podido añadir la foto. Comprueba que hay espacio libre en el teléfono o prueba con otra.",
   },

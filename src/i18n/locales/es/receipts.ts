@@ -70,6 +70,6 @@ export const receipts: Translation<typeof english> = {
     share: "Compartir el archivo",
     save: "Guardar en una carpeta",
     saved: "Archivo CSV guardado",
-    failed: "No se pudo exportar. Comprueba que queda espacio en el teléfono e inténtalo de nuevo.",
+    failed: "No se ha podido exportar. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.",
   },
 };

@@ -15,7 +15,7 @@ export const recentlyDeleted: Translation<typeof english> = {
   kinds: {
     tasks: "Tarea",
     lists: "Lista de la compra",
-    items: "Compra",
+    items: "Compras",
     receipts: "Recibo",
     documents: "Documento",
   },

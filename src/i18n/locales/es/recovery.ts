@@ -5,7 +5,7 @@ export const recovery: Translation<typeof english> = {
   failures: {
     unreadable: {
       title: "Tus datos no se han abierto",
-      message: "Nidelo no ha cambiado ni borrado nada. Reiniciar el teléfono suele ayudar.",
+      message: "Nidelo no ha cambiado ni eliminado nada. Reiniciar el teléfono suele ayudar.",
     },
     missingIndex: {
       title: "Falta una parte de tus datos",
@@ -15,7 +15,7 @@ export const recovery: Translation<typeof english> = {
     newerVersion: {
       title: "Hay que actualizar Nidelo",
       message:
-        "Tus datos son de una versión más reciente. Siguen aquí y se abrirán cuando actualices la aplicación.",
+        "Tus datos son de una versión más reciente. Siguen aquí y se abrirán cuando actualices la app.",
     },
   },
   retryFailed: "Tus datos siguen sin abrirse.",
@@ -25,10 +25,10 @@ export const recovery: Translation<typeof english> = {
   recoveredPhoto: "Foto recuperada %{number}",
   startAgain: {
     action: "Empezar de nuevo",
-    question: "¿Empezar de nuevo con la aplicación vacía?",
+    question: "¿Empezar de nuevo con la app vacía?",
     explanation:
-      "Lo que queda, fotos incluidas, se borrará para siempre. Si quieres conservarlo, expórtalo antes.",
-    confirm: "Borrar y empezar de nuevo",
+      "Lo que queda, fotos incluidas, se eliminará para siempre. Si quieres conservarlo, expórtalo antes.",
+    confirm: "Eliminar y empezar de nuevo",
   },
   invalidRecords: {
     one: "%{count} elemento no se puede leer, así que no se muestra ni te avisa. Todo lo demás está bien.",

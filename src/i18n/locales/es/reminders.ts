@@ -4,12 +4,12 @@ import type { reminders as english } from "../en/reminders";
 export const reminders: Translation<typeof english> = {
   title: "Recordatorios",
   hint: {
-    once: "Recordatorio el %{date} a las %{time}.",
-    thenOnDate: "Recordatorio el %{date} a las %{time} y después el %{nextDate}.",
-    thenAtTime: "Recordatorio el %{date} a las %{time} y después a las %{nextTime}.",
-    thenOnDateAtTime: "Recordatorio el %{date} a las %{time} y después el %{nextDate} a las %{nextTime}.",
+    once: "Recordatorio el %{date} (%{time}).",
+    thenOnDate: "Recordatorio el %{date} (%{time}) y después el %{nextDate}.",
+    thenAtTime: "Recordatorio el %{date} (%{time}) y otro más tarde (%{nextTime}).",
+    thenOnDateAtTime: "Recordatorio el %{date} (%{time}) y después el %{nextDate} (%{nextTime}).",
     passed: "Sin recordatorio: su hora ya ha pasado.",
-    earlyOmitted: "Se omite el aviso previo para que no se confunda con la toma anterior.",
+    earlyOmitted: "Se omite el recordatorio previo para que no se confunda con la dosis anterior.",
     off: "Tu teléfono no lo mostrará hasta que actives los recordatorios en Ajustes.",
   },
   actions: {
@@ -17,16 +17,16 @@ export const reminders: Translation<typeof english> = {
     snooze: "Posponer 15 min",
   },
   notification: {
-    dayAndTime: "%{date} a las %{time}",
+    dayAndTime: "%{date} (%{time})",
     earlyTitle: "Próximamente: %{title}",
-    earlyMedicine: "Aún no es la hora. Toma prevista para el %{when}.",
+    earlyMedicine: "Aún no es la hora. Dosis prevista para el %{when}.",
     again: "Sigue en tu lista: %{when}",
-    againMedicine: "¿Ya lo has tomado? Solo toca «Hecho». Es la misma toma: %{when}.",
+    againMedicine: "¿Ya lo has tomado? Entonces solo toca «Hecho». Es la misma dosis: %{when}.",
     beforeExpiry: "Caduca el %{date}.",
     onExpiry: "Caduca hoy, %{date}.",
     lockedTitle: "Hay un documento que revisar",
     lockedBody: "Abre Nidelo para ver cuál es.",
-    warranty: "La garantía termina el %{date}.",
+    warranty: "La garantía vence el %{date}.",
     openAppTitle: "Tienes más recordatorios",
     openAppBody: "Abre Nidelo para ver qué toca y seguir recibiéndolos.",
     testTitle: "Los recordatorios funcionan",
@@ -45,7 +45,7 @@ export const reminders: Translation<typeof english> = {
     turnOn: "Activar",
   },
   settings: {
-    defaultTime: "Aviso de tareas sin hora",
+    defaultTime: "Recordatorio de tareas sin hora",
     notifications: "Notificaciones",
     on: "Activadas",
     off: "Desactivadas",
@@ -53,13 +53,13 @@ export const reminders: Translation<typeof english> = {
     testSent: "En unos segundos llegará un recordatorio de prueba.",
     testNeedsPermission: "Activa primero las notificaciones y vuelve a intentarlo.",
     testFailed:
-      "Tu teléfono no ha podido programar el recordatorio de prueba. Inténtalo de nuevo en un momento.",
+      "Tu teléfono no ha podido programar el recordatorio de prueba. Vuelve a intentarlo en un momento.",
   },
   help: {
     title: "Si un recordatorio llega tarde",
     introduction:
       "Tu teléfono entrega los recordatorios, y algunos ajustes pueden retenerlos. Sus nombres cambian un poco según el modelo.",
-    openSettings: "Abrir ajustes del teléfono",
+    openSettings: "Ajustes del teléfono",
     tips: {
       sound: {
         title: "Deja que suene",
@@ -79,7 +79,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Abre Nidelo de vez en cuando",
-        text: "Un teléfono solo guarda cierto número de recordatorios, y cada visita los repone. Ábrela también al viajar, para que sigan la hora local.",
+        text: "Un teléfono solo guarda cierto número de recordatorios, y cada visita los repone. Abre la app también al viajar, para que sigan la hora local.",
       },
     },
   },

@@ -31,6 +31,6 @@ export const spending: Translation<typeof english> = {
       other: "%{count} facturas y suscripciones",
     },
     explanation:
-      "Es la media de tus tareas periódicas. Una factura cuenta en los totales cuando la añades a los gastos.",
+      "Es la media de tus tareas que se repiten. Una factura cuenta en los totales cuando la añades a los gastos.",
   },
 };

@@ -28,7 +28,7 @@ export const taskEditor: Translation<typeof english> = {
     until: "%{rule}, hasta el %{date}",
   },
   earlyReminder: {
-    label: "Aviso previo",
+    label: "Recordatorio previo",
     none: "Ninguno",
     hour: "1 hora antes",
     day: "1 día antes",
@@ -36,15 +36,16 @@ export const taskEditor: Translation<typeof english> = {
     week: "1 semana antes",
   },
   addTime: "Añadir otra hora",
-  alsoAt: "Otra toma: %{time}",
+  alsoAt: "Otra dosis: %{time}",
   removeTime: "Quitar",
   remindAgain: "Volver a avisar",
   remindAgainDescription: "A los 30 minutos, si sigue pendiente",
-  doseAlreadyTaken: "Ya hay una dosis marcada para este día. Con esta fecha, volvería a quedar pendiente.",
+  doseAlreadyTaken:
+    "Ya hay una dosis marcada como tomada para este día. Con esta fecha, volvería a quedar pendiente.",
   history: {
-    title: "Últimas tomas",
+    title: "Últimas dosis",
     takenAt: "Tomado: %{time}",
-    takenOn: "Tomado el %{date}, %{time}",
+    takenOn: "Tomado el %{date} (%{time})",
   },
   errors: {
     title: "Escribe qué hay que hacer.",

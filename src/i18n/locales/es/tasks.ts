@@ -5,7 +5,7 @@ export const tasks: Translation<typeof english> = {
   newTask: "Nueva tarea",
   addFirst: "Añade tu primera tarea",
   allDay: "Todo el día",
-  snoozedUntil: "Nuevo aviso: %{time}",
+  snoozedUntil: "Pospuesta: %{time}",
   completedFor: "Del %{date}",
   ended: "Finalizada",
   filters: {
@@ -96,24 +96,26 @@ export const tasks: Translation<typeof english> = {
     nothingToday: "Hoy no hay nada pendiente.",
   },
   dose: {
-    takenToday: "Tomado hoy, %{time}",
-    otherTakenToday: "Dosis del %{doseDate} tomada hoy, %{time}",
-    takenOnOtherDay: "Dosis del %{doseDate} tomada el %{date}, %{time}",
+    takenToday: "Tomado hoy (%{time})",
+    otherTakenToday: "Dosis del %{doseDate} tomada hoy (%{time})",
+    takenOnOtherDay: "Dosis del %{doseDate} tomada el %{date} (%{time})",
   },
   whichDose: {
     title: "¿Qué dosis has tomado?",
-    message: "Hay una dosis anterior de «%{title}» sin marcar, y aún no es la hora de la de hoy.",
+    message:
+      "Una dosis anterior de «%{title}» no está marcada como tomada, y aún no es la hora de la de hoy.",
   },
   laterDose: {
     title: "Esta dosis no es para hoy",
-    message: "La próxima dosis de «%{title}» es el %{date}. Si la marcas ahora, ese día no habrá aviso.",
-    confirm: "Marcar la dosis del %{date}",
+    message:
+      "La próxima dosis de «%{title}» es el %{date}. Si la marcas ahora como tomada, ese día no habrá recordatorio.",
+    confirm: "Marcar la del %{date} como tomada",
   },
   notices: {
     done: "«%{title}»: hecho",
     doneWithNext: "«%{title}»: hecho. La próxima vez, el %{date}.",
     reopened: "«%{title}» vuelve a tu lista",
-    snoozed: "«%{title}»: nuevo aviso, %{time}",
+    snoozed: "«%{title}»: nuevo recordatorio (%{time})",
     skippedWithNext: "«%{title}»: esta vez no. La próxima, el %{date}.",
     skipped: {
       one: "%{count} tarea omitida",
