@@ -12,7 +12,7 @@ export const backup: Translation<typeof english> = {
   },
   reminder: {
     message: "Le tue ultime modifiche sono solo su questo telefono. Un backup le mette al sicuro.",
-    action: "Fai il backup",
+    action: "Fai un backup",
   },
   make: {
     action: "Fai un backup",
@@ -37,11 +37,11 @@ export const backup: Translation<typeof english> = {
     question: "Ripristinare questo backup?",
     madeOn: "Data del backup: %{date}, %{time}",
     missingPhotos: {
-      one: "Nel file manca %{count} foto. La sua voce viene ripristinata senza.",
-      other: "Nel file mancano %{count} foto. Le loro voci vengono ripristinate senza.",
+      one: "Nel file manca %{count} foto. La sua voce viene ripristinata senza foto.",
+      other: "Nel file mancano %{count} foto. Le loro voci vengono ripristinate senza foto.",
     },
     replacesEverything: "Sostituisce tutto ciò che c’è ora in Nidelo e non si può annullare.",
-    backUpFirst: "Prima salva i dati attuali",
+    backUpFirst: "Prima fai un backup",
     backedUp: "I dati attuali sono salvati in un backup.",
     confirm: "Ripristina",
     progress: "Ripristino in corso…",

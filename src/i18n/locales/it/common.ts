@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   },
   deleted: "Hai eliminato «%{name}»",
   deleteQuestion: "Eliminare «%{name}»?",
-  deleteExplanation: "Tutto resta per 30 giorni in «Eliminati di recente», nelle impostazioni.",
+  deleteExplanation: "Tutto resta per 30 giorni in «Eliminati di recente», nelle Impostazioni.",
   saveFailed: "Non è stato possibile salvare. Controlla che il telefono abbia spazio libero e riprova.",
   tooLong: {
     one: "C’è spazio per %{count} carattere.",

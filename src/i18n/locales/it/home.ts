@@ -14,11 +14,11 @@ export const home: Translation<typeof english> = {
     receipt: "Scontrino",
     document: "Documento",
   },
-  addReminder: "Aggiungi un promemoria",
+  addReminder: "Nuovo promemoria",
   call: {
     label: "Chiamata di emergenza",
     setUp: "Scegli chi chiamare",
-    failedTitle: "Il telefono non si è aperto",
+    failedTitle: "L’app Telefono non si è aperta",
     failedMessage: "Chiama questo numero da qualsiasi telefono:",
   },
 };

@@ -16,7 +16,7 @@ export const onboarding: Translation<typeof english> = {
     message: "Ogni scontrino può comunque avere la sua.",
   },
   contact: {
-    title: "Chi vuoi chiamare in caso di bisogno?",
+    title: "Chi chiameresti in un’emergenza?",
     message:
       "Questa persona avrà un grande tasto di chiamata nella tua Home. Puoi aggiungerla anche più tardi.",
   },

@@ -10,10 +10,10 @@ export const photos: Translation<typeof english> = {
   replaceTitle: "Sostituisci la foto",
   remove: "Rimuovi",
   adding: "Aggiunta della foto…",
-  missing: "Questa foto non c’è più",
+  missing: "Questa foto manca",
   missingMessage: "Non è più su questo telefono. Torna indietro per aggiungerne un’altra.",
   shareFailed: "Non è stato possibile condividere la foto. Riprova.",
-  openSettings: "Apri le impostazioni",
+  openSettings: "Impostazioni del telefono",
   failures: {
     cameraDenied:
       "Nidelo non può usare la fotocamera. Puoi consentirlo nelle impostazioni del telefono, oppure scegliere una foto.",

@@ -15,6 +15,6 @@ export const pickers: Translation<typeof english> = {
   hour: "Ora",
   minute: "Minuti",
   dayPeriod: "Parte del giorno",
-  am: "mattina",
-  pm: "pomeriggio",
+  am: "AM",
+  pm: "PM",
 };

@@ -18,7 +18,7 @@ export const recovery: Translation<typeof english> = {
         "I tuoi dati vengono da una versione più recente. Sono ancora tutti qui e si apriranno dopo l’aggiornamento.",
     },
   },
-  retryFailed: "I tuoi dati non si aprono ancora.",
+  retryFailed: "I tuoi dati continuano a non aprirsi.",
   export: "Esporta ciò che è leggibile",
   exportReady: "Ecco cosa è stato possibile leggere",
   recoveredList: "Articoli recuperati",

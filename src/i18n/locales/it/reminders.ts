@@ -10,7 +10,7 @@ export const reminders: Translation<typeof english> = {
     thenOnDateAtTime: "Promemoria: %{date} alle %{time}. Il successivo: %{nextDate} alle %{nextTime}.",
     passed: "Nessun promemoria: il suo orario è già passato.",
     earlyOmitted: "Il promemoria anticipato viene omesso, per non confonderlo con la dose precedente.",
-    off: "Il telefono lo mostrerà solo dopo che avrai attivato i promemoria nelle impostazioni.",
+    off: "Il telefono lo mostrerà solo dopo che avrai attivato i promemoria nelle Impostazioni di Nidelo.",
   },
   actions: {
     done: "Fatto",
@@ -21,7 +21,7 @@ export const reminders: Translation<typeof english> = {
     earlyTitle: "In arrivo: %{title}",
     earlyMedicine: "Non è ancora il momento. Dose prevista per %{when}.",
     again: "È ancora in lista: %{when}",
-    againMedicine: "Già preso? Tocca solo «Fatto». È la stessa dose: %{when}.",
+    againMedicine: "Già preso? Allora tocca solo «Fatto». È la stessa dose: %{when}.",
     beforeExpiry: "Scadenza: %{date}.",
     onExpiry: "Scade oggi, %{date}.",
     lockedTitle: "C’è un documento da controllare",
@@ -45,7 +45,7 @@ export const reminders: Translation<typeof english> = {
     turnOn: "Attiva",
   },
   settings: {
-    defaultTime: "Avviso per attività senza orario",
+    defaultTime: "Promemoria per attività senza orario",
     notifications: "Notifiche",
     on: "Attive",
     off: "Disattivate",
@@ -58,7 +58,7 @@ export const reminders: Translation<typeof english> = {
     title: "Se un promemoria è in ritardo",
     introduction:
       "È il telefono a mostrare i promemoria, e alcune impostazioni possono trattenerli. I nomi cambiano un po’ da un modello all’altro.",
-    openSettings: "Apri le impostazioni del telefono",
+    openSettings: "Impostazioni del telefono",
     tips: {
       sound: {
         title: "Consenti il suono",

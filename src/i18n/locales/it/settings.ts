@@ -15,7 +15,7 @@ export const settings: Translation<typeof english> = {
       description: "Compiti, esami, spesa e uscite",
     },
     everyday: {
-      name: "Ogni giorno",
+      name: "Quotidiana",
       description: "Bollette, spesa, scontrini e documenti",
     },
     simple: {

@@ -9,7 +9,7 @@ export const shopping: Translation<typeof english> = {
     message: "Segna quello che ti serve e spuntalo in negozio.",
   },
   moreLists: {
-    one: "%{count} altra lista",
+    one: "Ancora %{count} lista",
     other: "Altre %{count} liste",
   },
   progress: "Spuntati: %{checkedCount} su %{itemCount}",
@@ -24,18 +24,18 @@ export const shopping: Translation<typeof english> = {
   menu: {
     open: "Altro",
     openFor: "Altro per «%{name}»",
-    clearChecked: "Togli gli articoli spuntati",
+    clearChecked: "Elimina gli spuntati",
     uncheckAll: "Togli tutte le spunte",
     rename: "Rinomina la lista",
     delete: "Elimina la lista",
   },
   clearQuestion: {
-    one: "Togliere %{count} articolo spuntato?",
-    other: "Togliere %{count} articoli spuntati?",
+    one: "Eliminare %{count} articolo spuntato?",
+    other: "Eliminare %{count} articoli spuntati?",
   },
   cleared: {
-    one: "%{count} articolo tolto",
-    other: "%{count} articoli tolti",
+    one: "%{count} articolo eliminato",
+    other: "%{count} articoli eliminati",
   },
   added: {
     one: "%{count} articolo aggiunto",

@@ -4,7 +4,7 @@ import type { spending as english } from "../en/spending";
 export const spending: Translation<typeof english> = {
   chooseMonth: "%{month}, scegli un mese",
   thisMonth: "Questo mese",
-  chart: "Uscite in sei mesi",
+  chart: "Uscite di sei mesi",
   change: {
     less: "%{amount} in meno di %{month}",
     more: "%{amount} in più di %{month}",
@@ -24,7 +24,7 @@ export const spending: Translation<typeof english> = {
     over: "%{amount} oltre il budget",
   },
   recurring: {
-    title: "Spese ricorrenti",
+    title: "Uscite ricorrenti",
     perMonth: "%{amount} al mese",
     billCount: {
       one: "%{count} bolletta o abbonamento",

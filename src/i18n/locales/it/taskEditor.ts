@@ -35,13 +35,13 @@ export const taskEditor: Translation<typeof english> = {
     threeDays: "3 giorni prima",
     week: "1 settimana prima",
   },
-  addTime: "Aggiungi un altro orario",
+  addTime: "Aggiungi un orario",
   alsoAt: "Anche alle %{time}",
   removeTime: "Rimuovi",
   remindAgain: "Ricordamelo di nuovo",
   remindAgainDescription: "Dopo 30 minuti, se non è fatto",
   doseAlreadyTaken:
-    "Per questo giorno c’è già una dose segnata. Con questa data risulterebbe di nuovo da prendere.",
+    "Per questo giorno c’è già una dose segnata come presa. Con questa data risulterebbe di nuovo da prendere.",
   history: {
     title: "Ultime dosi",
     takenAt: "Preso alle %{time}",

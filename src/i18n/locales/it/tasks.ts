@@ -68,7 +68,7 @@ export const tasks: Translation<typeof english> = {
       other: "Saltare queste %{count} attività per questa volta?",
     },
     message:
-      "Un’attività ricorrente non si sposta fino alla data successiva, e i farmaci non si spostano mai. Le altre date restano uguali.",
+      "Un’attività ricorrente non si sposta sulla data successiva, e i farmaci non si spostano mai. Le altre date restano uguali.",
   },
   empty: {
     title: "Ancora nessuna attività",
@@ -102,33 +102,34 @@ export const tasks: Translation<typeof english> = {
   },
   whichDose: {
     title: "Quale dose hai preso?",
-    message: "Una dose precedente di “%{title}” non è segnata, e non è ancora l’ora di quella di oggi.",
+    message:
+      "Una dose precedente di «%{title}» non è segnata come presa, e non è ancora l’ora di quella di oggi.",
   },
   laterDose: {
     title: "Questa dose non è per oggi",
     message:
-      "La prossima dose di “%{title}” è il giorno %{date}. Se la segni ora, quel giorno non ci sarà il promemoria.",
-    confirm: "Segna la dose del giorno %{date}",
+      "La prossima dose di «%{title}» è prevista per il giorno %{date}. Se la segni ora come presa, quel giorno non ci sarà il promemoria.",
+    confirm: "Segna come presa: %{date}",
   },
   notices: {
-    done: "“%{title}”: fatto",
-    doneWithNext: "“%{title}”: fatto. Prossima volta: %{date}.",
-    reopened: "“%{title}” è di nuovo nella tua lista",
-    snoozed: "“%{title}”: nuovo promemoria alle %{time}",
-    skippedWithNext: "“%{title}”: questa volta no. Prossima volta: %{date}.",
+    done: "«%{title}»: fatto",
+    doneWithNext: "«%{title}»: fatto. Prossima volta: %{date}.",
+    reopened: "«%{title}» è di nuovo nella tua lista",
+    snoozed: "«%{title}»: nuovo promemoria alle %{time}",
+    skippedWithNext: "«%{title}»: questa volta no. Prossima volta: %{date}.",
     skipped: {
       one: "%{count} attività saltata",
       other: "%{count} attività saltate",
     },
     movedOne: {
-      today: "“%{title}” passa a oggi",
-      tomorrow: "“%{title}” passa a domani",
+      today: "«%{title}» passa a oggi",
+      tomorrow: "«%{title}» passa a domani",
     },
     movedToToday: {
       one: "%{count} attività spostata a oggi",
       other: "%{count} attività spostate a oggi",
     },
-    addToSpending: "Aggiungi alle spese",
-    addedToSpending: "Spesa aggiunta: %{amount}",
+    addToSpending: "Aggiungi alle uscite",
+    addedToSpending: "Uscita aggiunta: %{amount}",
   },
 };
