@@ -56,8 +56,8 @@ export const documents: Translation<typeof english> = {
     },
     lead: "Herinnering",
     daysBefore: {
-      one: "%{count} dag van tevoren",
-      other: "%{count} dagen van tevoren",
+      one: "%{count} dag vooraf",
+      other: "%{count} dagen vooraf",
     },
     remindOnExpiry: "Ook op de vervaldag herinneren",
     backPhoto: "Foto van de achterkant",

@@ -10,13 +10,13 @@ export const home: Translation<typeof english> = {
   addMenu: {
     title: "Wat wil je toevoegen?",
     task: "Taak",
-    list: "Boodschappenlijst",
+    list: "Boodschappen",
     receipt: "Bon",
     document: "Document",
   },
   addReminder: "Nieuwe herinnering",
   call: {
-    label: "Bellen in nood",
+    label: "Noodoproep",
     setUp: "Kies wie je belt",
     failedTitle: "De telefoon-app ging niet open",
     failedMessage: "Bel dit nummer met een willekeurige telefoon:",

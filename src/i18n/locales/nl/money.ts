@@ -16,7 +16,7 @@ export const money: Translation<typeof english> = {
     empty: "Vul het bedrag in.",
     negative: "Schrijf het bedrag zonder minteken.",
     zero: "Gebruik een getal boven 0.",
-    malformed: "Schrijf het getal als %{example}.",
+    malformed: "Schrijf het getal zo: %{example}.",
     noDecimals: "Deze valuta heeft geen decimalen. Gebruik een heel getal.",
     tooManyDecimals: "Gebruik hoogstens %{digits} decimalen.",
     tooLarge: "Gebruik een getal tot en met %{maximum}.",

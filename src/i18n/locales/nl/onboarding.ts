@@ -16,7 +16,7 @@ export const onboarding: Translation<typeof english> = {
     message: "Elke bon kan toch een eigen valuta hebben.",
   },
   contact: {
-    title: "Wie wil je bellen in nood?",
+    title: "Wie bel je in geval van nood?",
     message: "Deze persoon krijgt een grote belknop op je startscherm. Dit kan ook later.",
   },
   privacy: "Geen account. Alles blijft op deze telefoon.",

@@ -15,6 +15,6 @@ export const pickers: Translation<typeof english> = {
   hour: "Uur",
   minute: "Minuut",
   dayPeriod: "Dagdeel",
-  am: "voormiddag",
-  pm: "namiddag",
+  am: "a.m.",
+  pm: "p.m.",
 };

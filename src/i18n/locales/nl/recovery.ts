@@ -27,7 +27,7 @@ export const recovery: Translation<typeof english> = {
     action: "Opnieuw beginnen",
     question: "Opnieuw beginnen met een lege app?",
     explanation:
-      "Wat er nog is, ook foto’s, wordt definitief verwijderd. Exporteer het eerst als je het wilt bewaren.",
+      "Wat er nog is, ook foto’s, wordt voorgoed verwijderd. Exporteer het eerst als je het wilt bewaren.",
     confirm: "Verwijderen en opnieuw beginnen",
   },
   invalidRecords: {

@@ -9,11 +9,11 @@ export const reminders: Translation<typeof english> = {
     thenAtTime: "Herinnering op %{date} om %{time}, daarna om %{nextTime}.",
     thenOnDateAtTime: "Herinnering op %{date} om %{time}, daarna op %{nextDate} om %{nextTime}.",
     passed: "Geen herinnering: het tijdstip is al voorbij.",
-    earlyOmitted: "De eerdere herinnering vervalt, zodat je die niet verwart met de dosis ervoor.",
+    earlyOmitted: "De herinnering vooraf vervalt, zodat je die niet verwart met de dosis ervoor.",
     off: "Je telefoon toont die pas als je herinneringen aanzet bij Instellingen.",
   },
   actions: {
-    done: "Klaar",
+    done: "Gedaan",
     snooze: "15 min uitstellen",
   },
   notification: {
@@ -21,7 +21,7 @@ export const reminders: Translation<typeof english> = {
     earlyTitle: "Binnenkort: %{title}",
     earlyMedicine: "Het is nog geen tijd. Gepland voor %{when}.",
     again: "Staat nog op je lijst: %{when}",
-    againMedicine: "Al ingenomen? Tik dan alleen op ‘Klaar’. Dit is dezelfde dosis: %{when}.",
+    againMedicine: "Al ingenomen? Tik dan alleen op ‘Gedaan’. Dit is dezelfde dosis: %{when}.",
     beforeExpiry: "Verloopt op %{date}.",
     onExpiry: "Verloopt vandaag, %{date}.",
     lockedTitle: "Een document vraagt je aandacht",
@@ -38,10 +38,10 @@ export const reminders: Translation<typeof english> = {
     notNow: "Niet nu",
   },
   banner: {
-    off: "Herinneringen staan uit. Taken worden bewaard, maar je telefoon laat niets horen.",
+    off: "Herinneringen staan uit. Taken worden opgeslagen, maar je telefoon laat niets horen.",
     blocked:
-      "Je telefoon verbergt herinneringen. Open Meldingen in de instellingen en zet ‘Herinneringen’ aan.",
-    failed: "Je telefoon kon sommige herinneringen niet instellen. Alles is wel bewaard.",
+      "Je telefoon verbergt herinneringen. Open Meldingen in de instellingen van je telefoon en zet ‘Herinneringen’ aan.",
+    failed: "Je telefoon kon sommige herinneringen niet instellen. Alles is wel opgeslagen.",
     turnOn: "Aanzetten",
   },
   settings: {
@@ -58,7 +58,7 @@ export const reminders: Translation<typeof english> = {
     title: "Als een herinnering te laat komt",
     introduction:
       "Je telefoon bezorgt de herinneringen, en een paar instellingen kunnen ze tegenhouden. De namen verschillen iets per telefoon.",
-    openSettings: "Telefooninstellingen openen",
+    openSettings: "Instellingen van je telefoon",
     tips: {
       sound: {
         title: "Laat het geluid toe",

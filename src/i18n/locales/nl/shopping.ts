@@ -3,7 +3,7 @@ import type { shopping as english } from "../en/shopping";
 
 export const shopping: Translation<typeof english> = {
   newList: "Nieuwe lijst",
-  startList: "Boodschappenlijst maken",
+  startList: "Begin een lijst",
   noLists: {
     title: "Nog geen lijsten",
     message: "Noteer wat je nodig hebt en vink het af in de winkel.",

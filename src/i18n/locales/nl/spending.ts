@@ -4,7 +4,7 @@ import type { spending as english } from "../en/spending";
 export const spending: Translation<typeof english> = {
   chooseMonth: "%{month}, kies een maand",
   thisMonth: "Deze maand",
-  chart: "Uitgaven in zes maanden",
+  chart: "Uitgaven van zes maanden",
   change: {
     less: "%{amount} minder dan in %{month}",
     more: "%{amount} meer dan in %{month}",

@@ -14,7 +14,7 @@ export const tasks: Translation<typeof english> = {
     completed: "Afgerond",
   },
   groups: {
-    overdue: "Over tijd",
+    overdue: "Te laat",
     today: "Vandaag",
     tomorrow: "Morgen",
     thisWeek: "Deze week",
@@ -22,7 +22,7 @@ export const tasks: Translation<typeof english> = {
   },
   categories: {
     homework: "Huiswerk",
-    exam: "Tentamen",
+    exam: "Toets",
     bill: "Rekening",
     medicine: "Medicijn",
     appointment: "Afspraak",
@@ -68,7 +68,7 @@ export const tasks: Translation<typeof english> = {
       other: "Deze %{count} taken een keer overslaan?",
     },
     message:
-      "Een terugkerende taak schuift niet door tot de volgende keer, en medicijnen schuiven nooit. Latere datums blijven gelijk.",
+      "Een terugkerende taak schuift niet door naar de volgende keer, en medicijnen schuiven nooit. Latere datums blijven gelijk.",
   },
   empty: {
     title: "Nog geen taken",
@@ -83,10 +83,10 @@ export const tasks: Translation<typeof english> = {
     message: "De taken die je afvinkt, vind je hier terug.",
   },
   card: {
-    title: "Binnenkort",
+    title: "Hierna",
     overdue: {
-      one: "%{count} over tijd",
-      other: "%{count} over tijd",
+      one: "%{count} te laat",
+      other: "%{count} te laat",
     },
     more: {
       one: "Nog %{count} taak",
@@ -103,13 +103,13 @@ export const tasks: Translation<typeof english> = {
   whichDose: {
     title: "Welke dosis heb je ingenomen?",
     message:
-      "Een eerdere dosis van ‘%{title}’ is niet afgevinkt, en het is nog geen tijd voor die van vandaag.",
+      "Een eerdere dosis van ‘%{title}’ is niet gemarkeerd als ingenomen, en het is nog geen tijd voor die van vandaag.",
   },
   laterDose: {
     title: "Deze dosis is niet voor vandaag",
     message:
-      "De volgende dosis van ‘%{title}’ is op %{date}. Als je die nu afvinkt, krijg je die dag geen herinnering.",
-    confirm: "Dosis van %{date} afvinken",
+      "De volgende dosis van ‘%{title}’ is op %{date}. Als je die nu markeert als ingenomen, krijg je die dag geen herinnering.",
+    confirm: "%{date} markeren als ingenomen",
   },
   notices: {
     done: "‘%{title}’ is gedaan",
