@@ -4,11 +4,11 @@ import type { backup as english } from "../en/backup";
 export const backup: Translation<typeof english> = {
   unencrypted:
     "Kopia nie jest szyfrowana. Każdy, kto ma plik, może go odczytać, więc trzymaj go w bezpiecznym miejscu.",
-  keepOpen: "Nie zamykaj Nidelo, aż skończy.",
+  keepOpen: "Nie zamykaj Nidelo, dopóki to trwa.",
   notNow: "Nie teraz",
   last: {
     never: "Jeszcze żadnej nie ma",
-    today: "Ostatnia: dzisiaj",
+    today: "Ostatnia: dziś",
     onDate: "Ostatnia: %{date}",
   },
   reminder: {
@@ -46,7 +46,7 @@ export const backup: Translation<typeof english> = {
       other: "W pliku brakuje %{count} zdjęcia. Wpis wróci bez niego.",
     },
     replacesEverything: "To zastąpi wszystko, co jest teraz w Nidelo, i nie da się tego cofnąć.",
-    backUpFirst: "Najpierw zrób kopię obecnych danych",
+    backUpFirst: "Najpierw zrób kopię",
     backedUp: "Obecne dane mają już kopię.",
     confirm: "Przywróć",
     progress: "Trwa przywracanie…",
@@ -93,7 +93,7 @@ export const backup: Translation<typeof english> = {
   },
   positions: {
     tasks: "Zadanie %{number}",
-    completions: "Wykonane powtórzenie %{number}",
+    completions: "Zrobione powtórzenie %{number}",
     lists: "Lista %{number}",
     items: "Produkt %{number}",
     itemHistory: "Podpowiedź zakupów %{number}",
@@ -111,7 +111,7 @@ export const backup: Translation<typeof english> = {
     impossibleDate: "Jeden z wpisów tej kopii ma datę lub godzinę, która nie istnieje albo jest nieczytelna.",
     duplicateId: "Dwa wpisy w tej kopii mają ten sam identyfikator.",
     missingList: "Jeden z produktów należy do listy zakupów, której nie ma w tej kopii.",
-    missingTask: "Wykonane powtórzenie należy do zadania, którego nie ma w tej kopii.",
+    missingTask: "Zrobione powtórzenie należy do zadania, którego nie ma w tej kopii.",
     notEnoughSpace:
       "Ta kopia wymaga więcej miejsca, niż zostało w telefonie. Zwolnij miejsce i spróbuj ponownie.",
     photoTooLarge: "Jedno ze zdjęć przekracza 16 MB dozwolone w kopii.",

@@ -18,7 +18,7 @@ export const common: Translation<typeof english> = {
   note: "Notatka",
   date: "Data",
   time: "Godzina",
-  today: "Dzisiaj",
+  today: "Dziś",
   tomorrow: "Jutro",
   yesterday: "Wczoraj",
   search: "Szukaj",
@@ -34,7 +34,7 @@ export const common: Translation<typeof english> = {
   },
   deleted: "Usunięto „%{name}”",
   deleteQuestion: "Usunąć „%{name}”?",
-  deleteExplanation: "Wszystko zostaje przez 30 dni w „Ostatnio usunięte” w ustawieniach.",
+  deleteExplanation: "Wszystko zostaje przez 30 dni w Ustawieniach, w sekcji „Ostatnio usunięte”.",
   saveFailed: "Nie udało się zapisać. Sprawdź, czy w telefonie jest wolne miejsce, i spróbuj ponownie.",
   tooLong: {
     one: "Zmieści się tu %{count} znak.",
@@ -51,6 +51,6 @@ export const common: Translation<typeof english> = {
   renderError: {
     title: "Nie udało się otworzyć ekranu",
     message: "Wszystkie zapisane dane są na miejscu.",
-    action: "Wróć na start",
+    action: "Wróć na Start",
   },
 };

@@ -55,7 +55,7 @@ export const documents: Translation<typeof english> = {
     hideNumber: "Ukryj numer",
     expiry: "Data ważności",
     inYears: {
-      one: "Za %{count} rok",
+      one: "Za rok",
       few: "Za %{count} lata",
       many: "Za %{count} lat",
       other: "Za %{count} roku",

@@ -16,8 +16,8 @@ export const home: Translation<typeof english> = {
   },
   addReminder: "Dodaj przypomnienie",
   call: {
-    label: "Telefon w nagłej potrzebie",
-    setUp: "Wybierz, do kogo dzwonić",
+    label: "Zadzwoń po pomoc",
+    setUp: "Wybierz kontakt",
     failedTitle: "Nie udało się otworzyć aplikacji Telefon",
     failedMessage: "Zadzwoń pod ten numer z dowolnego telefonu:",
   },

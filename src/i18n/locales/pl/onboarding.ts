@@ -16,8 +16,8 @@ export const onboarding: Translation<typeof english> = {
     message: "Każdy paragon może mieć własną.",
   },
   contact: {
-    title: "Do kogo dzwonić w razie potrzeby?",
-    message: "Ta osoba dostanie duży przycisk połączenia na ekranie startowym. Możesz ją też dodać później.",
+    title: "Do kogo dzwonić w nagłej sytuacji?",
+    message: "Ta osoba dostanie duży przycisk połączenia na ekranie Start. Możesz ją też dodać później.",
   },
   privacy: "Bez konta. Wszystko zostaje w tym telefonie.",
   finish: "Zaczynamy",

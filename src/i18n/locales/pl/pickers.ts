@@ -15,6 +15,6 @@ export const pickers: Translation<typeof english> = {
   hour: "Godzina",
   minute: "Minuty",
   dayPeriod: "Pora dnia",
-  am: "przed południem",
-  pm: "po południu",
+  am: "AM",
+  pm: "PM",
 };

@@ -5,7 +5,7 @@ export const recovery: Translation<typeof english> = {
   failures: {
     unreadable: {
       title: "Nie udało się otworzyć danych",
-      message: "Nidelo niczego nie zmienia ani nie usuwa. Często pomaga ponowne uruchomienie telefonu.",
+      message: "Nic nie zostało zmienione ani usunięte. Często pomaga ponowne uruchomienie telefonu.",
     },
     missingIndex: {
       title: "Brakuje części danych",

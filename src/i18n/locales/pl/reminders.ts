@@ -10,20 +10,20 @@ export const reminders: Translation<typeof english> = {
     thenOnDateAtTime: "Przypomnienie %{date} o %{time}, potem %{nextDate} o %{nextTime}.",
     passed: "Bez przypomnienia: jego pora już minęła.",
     earlyOmitted: "Wcześniejsze przypomnienie jest pomijane, aby nie pomylić go z poprzednią dawką.",
-    off: "Telefon pokaże je dopiero po włączeniu przypomnień w ustawieniach.",
+    off: "Telefon pokaże je dopiero po włączeniu przypomnień w Ustawieniach Nidelo.",
   },
   actions: {
-    done: "Gotowe",
-    snooze: "Odłóż o 15 min",
+    done: "Zrobione",
+    snooze: "Odłóż na 15 min",
   },
   notification: {
     dayAndTime: "%{date}, godz. %{time}",
     earlyTitle: "Wkrótce: %{title}",
-    earlyMedicine: "Jeszcze nie pora. Termin: %{when}.",
+    earlyMedicine: "Jeszcze nie pora na tę dawkę. Termin: %{when}.",
     again: "Wciąż na liście: %{when}",
-    againMedicine: "Lek już przyjęty? Stuknij tylko „Gotowe”. To ta sama dawka: %{when}.",
+    againMedicine: "Lek już przyjęty? Wtedy tylko stuknij „Zrobione”. To ta sama dawka: %{when}.",
     beforeExpiry: "Traci ważność %{date}.",
-    onExpiry: "Traci ważność dzisiaj, %{date}.",
+    onExpiry: "Traci ważność dziś, %{date}.",
     lockedTitle: "Dokument wymaga uwagi",
     lockedBody: "Otwórz Nidelo, aby zobaczyć który.",
     warranty: "Gwarancja kończy się %{date}.",
@@ -58,7 +58,7 @@ export const reminders: Translation<typeof english> = {
     title: "Gdy przypomnienie się spóźnia",
     introduction:
       "Przypomnienia wyświetla telefon, a niektóre jego ustawienia mogą je wstrzymywać. Ich nazwy różnią się nieco w zależności od modelu.",
-    openSettings: "Otwórz ustawienia telefonu",
+    openSettings: "Ustawienia telefonu",
     tips: {
       sound: {
         title: "Zezwól na dźwięk",
@@ -70,7 +70,7 @@ export const reminders: Translation<typeof english> = {
       },
       battery: {
         title: "Znieś limit baterii",
-        text: "W ustawieniach aplikacji Nidelo otwórz Baterię i wybierz „Bez ograniczeń”.",
+        text: "W ustawieniach aplikacji Nidelo otwórz „Bateria” i wybierz „Bez ograniczeń”.",
       },
       hibernation: {
         title: "Nie usypiaj Nidelo",

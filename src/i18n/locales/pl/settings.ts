@@ -62,5 +62,5 @@ export const settings: Translation<typeof english> = {
   },
   version: "Wersja %{version}",
   privacy:
-    "Twoje zadania, listy, paragony, dokumenty i zdjęcia zostają w tym telefonie. Nidelo nie ma konta, reklam ani połączenia z internetem. Telefon opuszcza tylko to, co udostępnisz lub zapiszesz w kopii zapasowej.",
+    "Twoje zadania, listy, paragony, dokumenty i zdjęcia zostają w tym telefonie. Nidelo nie ma konta, reklam ani połączenia z internetem. Poza telefon trafia tylko to, co udostępnisz lub zapiszesz w kopii zapasowej.",
 };

@@ -8,7 +8,7 @@ export const spending: Translation<typeof english> = {
   change: {
     less: "O %{amount} mniej niż miesiąc wcześniej (%{month})",
     more: "O %{amount} więcej niż miesiąc wcześniej (%{month})",
-    same: "Tyle samo co miesiąc wcześniej (%{month})",
+    same: "Tyle samo, ile miesiąc wcześniej (%{month})",
   },
   empty: {
     title: "Brak paragonów w tym miesiącu",
@@ -32,7 +32,6 @@ export const spending: Translation<typeof english> = {
       many: "%{count} rachunków i subskrypcji",
       other: "%{count} rachunku i subskrypcji",
     },
-    explanation:
-      "To średnia z powtarzających się zadań. Rachunek liczy się do sumy, gdy dodasz go do wydatków.",
+    explanation: "To średnia z zadań cyklicznych. Rachunek liczy się do sumy, gdy dodasz go do wydatków.",
   },
 };

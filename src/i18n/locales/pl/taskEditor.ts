@@ -35,12 +35,13 @@ export const taskEditor: Translation<typeof english> = {
     threeDays: "3 dni wcześniej",
     week: "Tydzień wcześniej",
   },
-  addTime: "Dodaj kolejną porę",
+  addTime: "Dodaj godzinę",
   alsoAt: "Także o %{time}",
   removeTime: "Usuń",
   remindAgain: "Przypomnij ponownie",
   remindAgainDescription: "Po 30 minutach, jeśli nie zaznaczysz",
-  doseAlreadyTaken: "Dawka na ten dzień jest już zaznaczona. Z tą datą pojawiłaby się ponownie.",
+  doseAlreadyTaken:
+    "Dawka na ten dzień jest już zaznaczona jako przyjęta. Z tą datą znów czekałaby na przyjęcie.",
   history: {
     title: "Ostatnie dawki",
     takenAt: "Przyjęto o %{time}",

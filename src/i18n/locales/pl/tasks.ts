@@ -11,7 +11,7 @@ export const tasks: Translation<typeof english> = {
   filters: {
     label: "Pokaż",
     open: "Do zrobienia",
-    completed: "Ukończone",
+    completed: "Zrobione",
   },
   groups: {
     overdue: "Zaległe",
@@ -78,7 +78,7 @@ export const tasks: Translation<typeof english> = {
       other: "Pominąć tym razem %{count} zadania?",
     },
     message:
-      "Zadań cyklicznych nie przenosimy na ich kolejny termin, a leków wcale. Późniejsze terminy się nie zmienią.",
+      "Zadania cyklicznego nie przenosi się na jego kolejny termin, a leków nie przenosi się wcale. Późniejsze terminy się nie zmienią.",
   },
   empty: {
     title: "Nie ma jeszcze zadań",
@@ -89,7 +89,7 @@ export const tasks: Translation<typeof english> = {
     message: "Nic na ciebie nie czeka. Ciesz się spokojem.",
   },
   noCompleted: {
-    title: "Jeszcze nic nie ukończono",
+    title: "Brak zrobionych zadań",
     message: "Tu trafiają zadania, które odhaczysz.",
   },
   card: {
@@ -116,13 +116,14 @@ export const tasks: Translation<typeof english> = {
   },
   whichDose: {
     title: "Którą dawkę zaznaczyć jako przyjętą?",
-    message: "Wcześniejsza dawka leku „%{title}” nie jest zaznaczona, a na dzisiejszą jeszcze nie pora.",
+    message:
+      "Wcześniejsza dawka leku „%{title}” nie jest zaznaczona jako przyjęta, a na dzisiejszą jeszcze nie pora.",
   },
   laterDose: {
     title: "Ta dawka nie jest na dziś",
     message:
-      "Następna dawka leku „%{title}” wypada %{date}. Jeśli zaznaczysz ją teraz, tego dnia nie będzie przypomnienia.",
-    confirm: "Zaznacz dawkę z dnia %{date}",
+      "Następna dawka leku „%{title}” wypada %{date}. Jeśli zaznaczysz ją teraz jako przyjętą, tego dnia nie będzie przypomnienia.",
+    confirm: "Zaznacz jako przyjętą: %{date}",
   },
   notices: {
     done: "„%{title}”: zrobione",
