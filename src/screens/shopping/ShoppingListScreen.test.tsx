@@ -213,6 +213,6 @@ describe("the menus", () => {
 
     await chooseFromMenu("Share");
 
-    expect(screen.getByText("Sharing didn’t open. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Sharing didn’t open. Try again.")).toBeOnTheScreen();
   });
 });

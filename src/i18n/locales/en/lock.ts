@@ -1,6 +1,6 @@
 export const lock = {
   prompt: "Unlock your documents",
-  promptFailed: "Your phone couldn’t check that it’s you. Please try again.",
+  promptFailed: "Your phone couldn’t check that it’s you. Try again.",
   unlock: "Unlock",
   title: "Your documents are locked",
   message: "Open them with your face, fingerprint or passcode.",

@@ -9,7 +9,7 @@ export const photos = {
   adding: "Adding the photo…",
   missing: "This photo is missing",
   missingMessage: "It’s no longer on this phone. Go back to add a new one.",
-  shareFailed: "The photo couldn’t be shared. Please try again.",
+  shareFailed: "The photo couldn’t be shared. Try again.",
   openSettings: "Open phone settings",
   failures: {
     cameraDenied:

@@ -39,7 +39,7 @@ export const shopping = {
     other: "%{count} items added",
   },
   uncheckedAll: "All items unchecked",
-  shareFailed: "Sharing didn’t open. Please try again.",
+  shareFailed: "Sharing didn’t open. Try again.",
   listForm: {
     name: "Name of the list",
     nameRequired: "Give the list a name.",
