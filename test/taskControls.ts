@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { advanceTimers, openTab, pressButton, pressControl, submitText, typeText } from "./renderApp";
 
-/** Outlasts the hold of a ticked row in every mode, and not the snackbar. */
-export function waitForRowHold(): Promise<void> {
+/** Waits longer than the freeze of `useFrozenList` in every mode, and less than the timeout of the snackbar. */
+export function waitForListUpdate(): Promise<void> {
   return advanceTimers(1600);
 }
 
@@ -12,9 +12,9 @@ export function getTaskRow(title: string) {
   return screen.getByRole("button", { name: new RegExp(`^${title}, `) });
 }
 
-export async function tickTask(title: string): Promise<void> {
+export async function toggleTask(title: string): Promise<void> {
   await pressControl("checkbox", title);
-  await waitForRowHold();
+  await waitForListUpdate();
 }
 
 /** Runs what a swipe runs, as a screen reader does. The browser tests make real swipes. */
@@ -24,7 +24,7 @@ export async function runRowAction(title: string, label: string): Promise<void> 
     (candidate: { label: string }) => candidate.label === label,
   );
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: action.name } });
-  await waitForRowHold();
+  await waitForListUpdate();
 }
 
 export async function openTask(title: string): Promise<void> {

@@ -9,7 +9,7 @@ import { createI18n } from "../../src/i18n/createI18n";
 import type { PreviewApp } from "./PreviewApp";
 import type { Scene } from "./scene";
 import type { Variant } from "./variants";
-import { expandViewport, waitUntilSettled } from "./viewport";
+import { expandViewport, waitUntilIdle } from "./viewport";
 
 const SCENE_DIRECTORY = path.join(__dirname, "..", "scenes");
 const requireModule = createRequire(__filename);
@@ -41,7 +41,7 @@ export async function openScene(page: Page, app: PreviewApp, scene: Scene, varia
   const { language, mode } = settings;
   const i18n = createI18n(language, createDeviceLocale([variant.browserOptions.locale]));
   await scene.open?.({ page, app, i18n, t: i18n.t, language, mode });
-  await waitUntilSettled(page);
+  await waitUntilIdle(page);
   if (scene.isTall) {
     await expandViewport(page);
   }

@@ -4,7 +4,7 @@ const MAX_VIEWPORT_HEIGHT = 4000;
 const MAX_RESIZE_COUNT = 4;
 
 /** Waits until the DOM has stopped changing. It gives up on an endless animation, such as a spinner. */
-export async function waitUntilSettled(page: Page) {
+export async function waitUntilIdle(page: Page) {
   await page.evaluate(
     async ({ idleFrameCount, timeoutMs }) => {
       await document.fonts.ready;
@@ -42,6 +42,6 @@ export async function expandViewport(page: Page) {
       return;
     }
     await page.setViewportSize({ width, height: Math.min(height + hiddenHeight, MAX_VIEWPORT_HEIGHT) });
-    await waitUntilSettled(page);
+    await waitUntilIdle(page);
   }
 }

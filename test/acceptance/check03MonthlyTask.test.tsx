@@ -1,5 +1,5 @@
 import { pressButton, renderApp } from "../renderApp";
-import { getTaskRow, pickDate, pickOption, startFirstTask, tickTask } from "../taskControls";
+import { getTaskRow, pickDate, pickOption, startFirstTask, toggleTask } from "../taskControls";
 
 test("a monthly task of 31 January falls on 28 February, then on 31 March", async () => {
   await renderApp({ now: "2027-01-13T12:00" });
@@ -8,9 +8,9 @@ test("a monthly task of 31 January falls on 28 February, then on 31 March", asyn
   await pickOption(/^Repeat,/, "Monthly");
   await pressButton("Save task");
 
-  await tickTask("Pay rent");
+  await toggleTask("Pay rent");
   expect(getTaskRow("Pay rent")).toHaveAccessibleName(/28 February/);
 
-  await tickTask("Pay rent");
+  await toggleTask("Pay rent");
   expect(getTaskRow("Pay rent")).toHaveAccessibleName(/31 March/);
 });

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildItem, buildList } from "../builders";
 import { openTab, pressButton, pressControl, renderApp } from "../renderApp";
 
-async function openListWithOneOfFourTicked() {
+async function openListWithOneOfFourChecked() {
   const list = buildList({ name: "Weekend shop" });
   const items = [
     buildItem({ listId: list.id, name: "Milk", quantity: 2, unit: "l" }),
@@ -18,7 +18,7 @@ async function openListWithOneOfFourTicked() {
 }
 
 test("ticking a second of four items shows 2/4", async () => {
-  await openListWithOneOfFourTicked();
+  await openListWithOneOfFourChecked();
 
   await pressControl("checkbox", "Eggs, ×6");
 
@@ -27,7 +27,7 @@ test("ticking a second of four items shows 2/4", async () => {
 });
 
 test("the shared text has every item with its quantity", async () => {
-  const { sharing } = await openListWithOneOfFourTicked();
+  const { sharing } = await openListWithOneOfFourChecked();
 
   await pressButton("Share");
 

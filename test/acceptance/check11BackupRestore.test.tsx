@@ -10,18 +10,18 @@ const PHOTO = encodePhoto("a receipt photo");
 
 test("a backup of 3 tasks and a receipt photo restores after a reinstall, with its reminders", async () => {
   const tasks = ["Dentist", "Pay rent", "Call Mum"].map((title) => buildTask({ title }));
-  const oldPhone = await renderApp({
+  const oldInstall = await renderApp({
     data: { tasks, receipts: [buildReceipt({ photoPath: "photos/a.jpg" })] },
   });
-  oldPhone.photoStorage.files.set("photos/a.jpg", PHOTO);
+  oldInstall.photoStorage.files.set("photos/a.jpg", PHOTO);
   await pressButton("Settings");
   await pressButton(/^Make a backup/);
-  const backupText = await shareStartedBackup(oldPhone);
-  terminateApp(oldPhone);
+  const backupText = await shareStartedBackup(oldInstall);
+  terminateApp(oldInstall);
 
-  const newPhone = await renderApp({ data: "none", permission: "undetermined" });
-  newPhone.photoStorage.setDocumentDirectory("file:///another-container/Documents/");
-  newPhone.files.queueFile(backupText);
+  const newInstall = await renderApp({ data: "none", permission: "undetermined" });
+  newInstall.photoStorage.setDocumentDirectory("file:///another-container/Documents/");
+  newInstall.files.queueFile(backupText);
   await pressButton("Restore a backup");
   expect(screen.getByText("3 tasks")).toBeOnTheScreen();
   expect(screen.getByText("1 receipt")).toBeOnTheScreen();
@@ -30,11 +30,11 @@ test("a backup of 3 tasks and a receipt photo restores after a reinstall, with i
   await pressButton("Continue");
 
   expect(screen.getByText("Your backup is restored")).toBeOnTheScreen();
-  const data = await readStoredData(newPhone);
+  const data = await readStoredData(newInstall);
   expect(data.tasks).toEqual(tasks);
-  expect([...newPhone.photoStorage.files]).toEqual([[data.receipts[0].photoPath, PHOTO]]);
+  expect([...newInstall.photoStorage.files]).toEqual([[data.receipts[0].photoPath, PHOTO]]);
   expect(
-    newPhone.notifier
+    newInstall.notifier
       .getPending()
       .map(({ payload }) => payload.title)
       .sort(),

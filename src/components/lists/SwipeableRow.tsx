@@ -19,7 +19,7 @@ import { Icon } from "../Icon";
 const ACTIVATION_DISTANCE = 16;
 const SCROLL_DISTANCE = 12;
 const TRIGGER_DISTANCE = 96;
-const SETTLE_MS = 250;
+const RESET_DELAY_MS = 250;
 
 interface SwipeAction extends IconAction {
   tone: Tone;
@@ -35,23 +35,23 @@ interface SwipeableRowProps {
   children: (isSwiping: boolean) => ReactNode;
 }
 
-/** Runs an action when the row is released far enough to one side. It always returns to rest. */
+/** Runs an action when the row is released far enough to one side. Its offset always returns to 0. */
 export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: SwipeableRowProps): ReactNode {
   const { colors, motionDuration } = useTheme();
   const offset = useSharedValue(0);
   const swipedRecordId = useSharedValue<string | undefined>(undefined);
-  const [phase, setPhase] = useState<"resting" | "dragging" | "settling">("resting");
-  const isSwiping = phase !== "resting";
+  const [phase, setPhase] = useState<"idle" | "dragging" | "resetting">("idle");
+  const isSwiping = phase !== "idle";
   const { onPress: onSwipeRight } = rightSwipe;
   const { onPress: onSwipeLeft } = leftSwipe;
 
   useLayoutEffect(() => offset.set(0), [offset, recordId]);
 
   useEffect(() => {
-    if (phase !== "settling") {
+    if (phase !== "resetting") {
       return undefined;
     }
-    const timer = setTimeout(() => setPhase("resting"), SETTLE_MS);
+    const timer = setTimeout(() => setPhase("idle"), RESET_DELAY_MS);
     return () => clearTimeout(timer);
   }, [phase]);
 
@@ -72,7 +72,7 @@ export function SwipeableRow({ recordId, rightSwipe, leftSwipe, children }: Swip
             scheduleOnRN(offset.get() > 0 ? onSwipeRight : onSwipeLeft);
           }
           offset.set(withTiming(0, { duration: motionDuration }));
-          scheduleOnRN(setPhase, "settling");
+          scheduleOnRN(setPhase, "resetting");
         }),
     [motionDuration, offset, onSwipeLeft, onSwipeRight, recordId, swipedRecordId],
   );

@@ -48,8 +48,8 @@ export function Sheet({
   useAnnouncement(title);
 
   // At large text or in landscape, a fixed header would leave no room for a field above the keyboard.
-  const isCrowded = theme.isStacked || windowHeight < MIN_HEIGHT_FOR_FIXED_HEADER;
-  const isHeaderFixed = isList || (hasCloseButton && !isCrowded);
+  const isSpaceLimited = theme.isStacked || windowHeight < MIN_HEIGHT_FOR_FIXED_HEADER;
+  const isHeaderFixed = isList || (hasCloseButton && !isSpaceLimited);
   const header = (
     <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
       <AppText

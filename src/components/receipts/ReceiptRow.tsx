@@ -14,9 +14,9 @@ import { IconBadge } from "../IconBadge";
 import { Thumbnail } from "../photos/Thumbnail";
 import { RECEIPT_CATEGORY_ICONS } from "./categoryIcons";
 
-const PICTURE_WIDTH = 44;
+const THUMBNAIL_WIDTH = 44;
 /** The `dividerInset` that aligns with the text of a `ReceiptRow`. */
-export const RECEIPT_ROW_INSET = SPACING.lg + PICTURE_WIDTH + SPACING.md;
+export const RECEIPT_ROW_INSET = SPACING.lg + THUMBNAIL_WIDTH + SPACING.md;
 
 interface ReceiptRowProps {
   receipt: Receipt;
@@ -34,10 +34,10 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, today, onPress }: 
     i18n.t(`receipts.categories.${category}`),
   ];
   const warrantyStatus = warrantyUntil ? describeWarranty(warrantyUntil, today, i18n) : undefined;
-  const picture = photoPath ? (
+  const thumbnail = photoPath ? (
     <Thumbnail path={photoPath} />
   ) : (
-    <IconBadge icon={RECEIPT_CATEGORY_ICONS[category]} tone="accent" size={PICTURE_WIDTH} />
+    <IconBadge icon={RECEIPT_CATEGORY_ICONS[category]} tone="accent" size={THUMBNAIL_WIDTH} />
   );
 
   return (
@@ -47,7 +47,7 @@ export const ReceiptRow = memo(function ReceiptRow({ receipt, today, onPress }: 
       onPress={() => onPress(id)}
       style={styles.row}
     >
-      {!isStacked && picture}
+      {!isStacked && thumbnail}
       <View style={styles.content}>
         <View style={!isStacked && styles.textsBesideAmount}>
           <View style={!isStacked && styles.texts}>

@@ -49,7 +49,7 @@ function mergeItem(item: ShoppingItem, input: ItemInput): ShoppingItem {
   if (input.checked) {
     return { ...item, checked: true };
   }
-  // What was ticked is already bought, so it does not count towards what is needed now.
+  // A checked item is already bought, so its quantity is not added to the new one.
   return item.checked
     ? { ...item, checked: false, quantity: input.quantity ?? item.quantity }
     : { ...item, quantity: addQuantities(item.quantity, input.quantity ?? 1) };

@@ -7,7 +7,7 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectNow } from "../../store/core/selectors";
 import { selectAreDocumentsCovered } from "../../store/lock/selectors";
-import { getDaysLeftText, getDeletionKind, getDeletionName } from "./describeDeletion";
+import { describeDaysLeft, describeDeletionKind, describeDeletionName } from "./describeDeletion";
 
 const ICON_BY_COLLECTION: Record<TargetEntry["collection"], IconName> = {
   tasks: "checkmark-circle-outline",
@@ -27,7 +27,7 @@ export const DeletionRow = memo(function DeletionRow({ group, onPress }: Deletio
   const { collection } = group.target;
   const { instant: now } = useAppSelector(selectNow);
   const isCovered = useAppSelector(selectAreDocumentsCovered) && collection === "documents";
-  const daysLeftText = getDaysLeftText(i18n, group, now);
+  const daysLeftText = describeDaysLeft(i18n, group, now);
   return isCovered ? (
     <Row
       icon="lock-closed-outline"
@@ -38,8 +38,8 @@ export const DeletionRow = memo(function DeletionRow({ group, onPress }: Deletio
   ) : (
     <Row
       icon={ICON_BY_COLLECTION[collection]}
-      label={getDeletionName(i18n, group)}
-      description={`${getDeletionKind(i18n, group)} · ${daysLeftText}`}
+      label={describeDeletionName(i18n, group)}
+      description={`${describeDeletionKind(i18n, group)} · ${daysLeftText}`}
       onPress={() => onPress(group)}
     />
   );

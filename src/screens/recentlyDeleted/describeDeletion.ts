@@ -6,17 +6,17 @@ import {
 } from "../../domain/recentlyDeleted/deletionGroups";
 import type { I18n } from "../../i18n/createI18n";
 
-export function getDeletionName({ t }: I18n, { target, targetCount }: DeletionGroup): string {
+export function describeDeletionName({ t }: I18n, { target, targetCount }: DeletionGroup): string {
   const name = getTargetName(target);
   return targetCount === 1 ? name : t("shopping.namesAndMore", { names: name, count: targetCount - 1 });
 }
 
 /** Returns the kind of record, with the amount of a receipt, since many share the name of their shop. */
-export function getDeletionKind({ t, formatMoney }: I18n, { target }: DeletionGroup): string {
+export function describeDeletionKind({ t, formatMoney }: I18n, { target }: DeletionGroup): string {
   const kind = t(`recentlyDeleted.kinds.${target.collection}`);
   return target.collection === "receipts" ? `${kind} · ${formatMoney(target.record)}` : kind;
 }
 
-export function getDaysLeftText({ t }: I18n, { target }: DeletionGroup, now: Instant): string {
+export function describeDaysLeft({ t }: I18n, { target }: DeletionGroup, now: Instant): string {
   return t("recentlyDeleted.daysLeft", { count: countDaysLeft(target.deletedAt, now) });
 }

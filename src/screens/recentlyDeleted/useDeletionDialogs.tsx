@@ -8,7 +8,7 @@ import { useAppSelector, useAppStore } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectAreDocumentsCovered } from "../../store/lock/selectors";
 import { purgeGroups, restoreGroup, unlockDeletions } from "../../store/recentlyDeleted/thunks";
-import { getDeletionKind, getDeletionName } from "./describeDeletion";
+import { describeDeletionKind, describeDeletionName } from "./describeDeletion";
 
 interface DeletionDialogs {
   /** Offers to bring `group` back, or to delete it for good. */
@@ -56,7 +56,7 @@ export function useDeletionDialogs(): DeletionDialogs {
   const showGroupDialog = useCallback(
     (group: DeletionGroup) => {
       const { target } = group;
-      const name = getDeletionName(i18n, group);
+      const name = describeDeletionName(i18n, group);
       const deletedList =
         target.collection === "items" &&
         findDeletedList(getState().data.deletedRecords, target.record.listId);
@@ -66,7 +66,7 @@ export function useDeletionDialogs(): DeletionDialogs {
           message={
             deletedList
               ? t("recentlyDeleted.listReturnsToo", { listName: deletedList.record.name })
-              : getDeletionKind(i18n, group)
+              : describeDeletionKind(i18n, group)
           }
           actions={[
             // Listed first, so that a double tap on it cannot land on the button that confirms it.

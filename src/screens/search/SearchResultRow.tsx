@@ -14,27 +14,27 @@ import type { SearchResult } from "./searchResult";
 
 interface SearchResultRowProps {
   result: SearchResult;
-  /** `heldIds` and `onHold` connect a task's row to the `useRowHold` of the results. */
-  heldIds: readonly string[];
-  onHold: (id: string) => void;
+  /** `toggledIds` and `onToggle` connect a task's row to the `useFrozenList` of the results. */
+  toggledIds: readonly string[];
+  onToggle: (id: string) => void;
 }
 
 /** Shows each record with the memoised row of its own module. */
-export function SearchResultRow({ result, heldIds, onHold }: SearchResultRowProps): ReactNode {
+export function SearchResultRow({ result, toggledIds, onToggle }: SearchResultRowProps): ReactNode {
   const today = useAppSelector(selectToday);
   const openReceipt = useOpenReceipt();
   switch (result.collection) {
     case "tasks": {
       const task = result.record;
-      const holdProps = { isHeld: heldIds.includes(task.id), onHold };
+      const toggleProps = { isToggled: toggledIds.includes(task.id), onToggle };
       return task.status === "open" ? (
-        <TaskRow task={task} {...holdProps} />
+        <TaskRow task={task} {...toggleProps} />
       ) : (
         <CompletedRow
           id={task.id}
           task={task}
           completedAt={task.completedAt ?? task.updatedAt}
-          {...holdProps}
+          {...toggleProps}
         />
       );
     }

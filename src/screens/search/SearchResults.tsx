@@ -13,7 +13,7 @@ import { selectMode } from "../../store/core/selectors";
 import { selectAreDocumentsCovered } from "../../store/lock/selectors";
 import { selectSearchableRecords } from "../../store/search/selectors";
 import { SPACING } from "../../theme/tokens";
-import { useRowHold } from "../tasks/useRowHold";
+import { useFrozenList } from "../tasks/useFrozenList";
 import type { SearchResult } from "./searchResult";
 import { SearchResultRow } from "./SearchResultRow";
 import { useResultSections } from "./useResultSections";
@@ -24,7 +24,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   const hasDocuments = useAppSelector((state) => isModuleVisible(selectMode(state), "documents"));
   const areDocumentsCovered = useAppSelector(selectAreDocumentsCovered);
   const records = useAppSelector(selectSearchableRecords, shallowEqual);
-  const { shownValue: shownRecords, heldIds, holdRow } = useRowHold(records);
+  const { shownValue: shownRecords, toggledIds, markToggled } = useFrozenList(records);
   const matches = useMemo(() => searchRecords(shownRecords, query), [query, shownRecords]);
   const hasQuery = query !== "";
   const sections = useResultSections(matches, query, hasQuery && hasDocuments && areDocumentsCovered);
@@ -41,7 +41,9 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
     <GroupedList
       ref={listRef}
       sections={sections}
-      renderItem={(result) => <SearchResultRow result={result} heldIds={heldIds} onHold={holdRow} />}
+      renderItem={(result) => (
+        <SearchResultRow result={result} toggledIds={toggledIds} onToggle={markToggled} />
+      )}
       dividerInset={SPACING.lg}
       keyboardDismissMode="interactive"
       header={

@@ -39,7 +39,7 @@ export const ItemRow = memo(function ItemRow({ item, onToggle, onEdit }: ItemRow
         {/* The key stops a recycled row from animating from the state of its previous item. */}
         <CheckMark key={item.id} isChecked={item.checked} />
         <View style={[styles.texts, !isSimple && styles.sideBySide]}>
-          {/* The weight stays the same, so that a tick never rewraps the name and moves the rows below. */}
+          {/* The weight stays the same, so that a toggle never rewraps the name and moves the rows below. */}
           <AppText
             variant="bodyStrong"
             color={item.checked ? "textMuted" : "text"}

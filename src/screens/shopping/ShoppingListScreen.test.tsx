@@ -14,7 +14,7 @@ import * as quantityFormat from "./formatItemQuantity";
 
 const ADD_BAR = "Add an item";
 const MILK = { name: "Milk", quantity: 2, unit: "l" };
-const TICKED_BREAD = { name: "Bread", checked: true };
+const CHECKED_BREAD = { name: "Bread", checked: true };
 
 async function openList(items, settings = {}) {
   const list = buildList({ name: "Weekend shop" });
@@ -39,7 +39,7 @@ async function chooseFromMenu(name) {
 
 describe("the add bar", () => {
   test("adds to the same name and unit, unticks a ticked item, and keeps another unit apart", async () => {
-    await openList([MILK, TICKED_BREAD]);
+    await openList([MILK, CHECKED_BREAD]);
 
     await submitText(ADD_BAR, " milk  ×1 l");
     await submitText(ADD_BAR, "bread");
@@ -162,7 +162,7 @@ describe("the quantity field in German", () => {
 
 describe("the menus", () => {
   test("an item is deleted from its editor", async () => {
-    await openList([MILK, TICKED_BREAD]);
+    await openList([MILK, CHECKED_BREAD]);
 
     await pressButton("Edit “Milk”");
     await pressButton("Delete");
@@ -171,7 +171,7 @@ describe("the menus", () => {
   });
 
   test("clearing ticked items obeys the confirmation setting, and can be undone", async () => {
-    await openList([MILK, TICKED_BREAD], { confirmDelete: true });
+    await openList([MILK, CHECKED_BREAD], { confirmDelete: true });
 
     await chooseFromMenu("Clear ticked items");
     await pressButton("Delete");
@@ -182,7 +182,7 @@ describe("the menus", () => {
   });
 
   test("Uncheck all leaves no tick", async () => {
-    await openList([MILK, TICKED_BREAD]);
+    await openList([MILK, CHECKED_BREAD]);
 
     await chooseFromMenu("Uncheck all");
 
@@ -199,7 +199,7 @@ describe("the menus", () => {
   });
 
   test("deleting the list closes it, and Undo brings it back with its items", async () => {
-    await openList([MILK, TICKED_BREAD]);
+    await openList([MILK, CHECKED_BREAD]);
 
     await chooseFromMenu("Delete list");
     await pressButton("Undo");

@@ -16,7 +16,7 @@ interface ItemSections {
   postponeMove: () => void;
 }
 
-/** Splits `items` into needed and ticked. A toggled item moves late, so that no row shifts under a finger. */
+/** Splits `items` into unchecked and checked. A toggled item moves late, so that no row shifts under a finger. */
 export function useItemSections(items: readonly ShoppingItem[]): ItemSections {
   const { t } = useI18n();
   const [wasCheckedById, setWasCheckedById] = useState(NO_PINS);

@@ -14,9 +14,9 @@ import { TaskRowLayout } from "./TaskRowLayout";
 import { formatDueAt } from "./taskTexts";
 
 interface CompletedRowProps extends CompletedEntry {
-  /** `isHeld` and `onHold` connect the row to the `useRowHold` of its list. */
-  isHeld: boolean;
-  onHold: (id: string) => void;
+  /** `isToggled` and `onToggle` connect the row to the `useFrozenList` of its list. */
+  isToggled: boolean;
+  onToggle: (id: string) => void;
 }
 
 /** A done task, or a completion. Of a task's completions, only the latest can be reopened. */
@@ -25,8 +25,8 @@ export const CompletedRow = memo(function CompletedRow({
   task,
   completion,
   completedAt,
-  isHeld,
-  onHold,
+  isToggled,
+  onToggle,
 }: CompletedRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const i18n = useI18n();
@@ -50,7 +50,7 @@ export const CompletedRow = memo(function CompletedRow({
     label: t("tasks.actions.reopen"),
     icon: "arrow-undo-outline",
     onPress: () => {
-      onHold(id);
+      onToggle(id);
       void dispatch(reopenTask(task.id, completion?.id));
     },
   };
@@ -58,8 +58,8 @@ export const CompletedRow = memo(function CompletedRow({
     <TaskRowLayout
       task={task}
       details={details}
-      isChecked={!isHeld}
-      toggle={canReopen || isHeld ? { ...reopenAction, isFilled: isHeld } : undefined}
+      isChecked={!isToggled}
+      toggle={canReopen || isToggled ? { ...reopenAction, isFilled: isToggled } : undefined}
       actions={canReopen ? [reopenAction] : []}
     />
   );

@@ -7,12 +7,16 @@ import { useI18n } from "../../i18n/I18nContext";
 import { selectCompletedEntries } from "../../store/tasks/selectors";
 import { CompletedRow } from "./CompletedRow";
 import { useTaskDividerInset } from "./TaskRowLayout";
-import { useRowHold } from "./useRowHold";
+import { useFrozenList } from "./useFrozenList";
 
 export function CompletedTaskList({ header }: { header: ReactNode }): ReactNode {
   const { t } = useI18n();
   const dividerInset = useTaskDividerInset();
-  const { shownValue: entries, heldIds, holdRow } = useRowHold(useAppSelector(selectCompletedEntries));
+  const {
+    shownValue: entries,
+    toggledIds,
+    markToggled,
+  } = useFrozenList(useAppSelector(selectCompletedEntries));
   const sections = useMemo(() => [{ key: "completed", items: entries }], [entries]);
 
   return (
@@ -20,7 +24,9 @@ export function CompletedTaskList({ header }: { header: ReactNode }): ReactNode 
       sections={sections}
       header={header}
       dividerInset={dividerInset}
-      renderItem={(entry) => <CompletedRow {...entry} isHeld={heldIds.includes(entry.id)} onHold={holdRow} />}
+      renderItem={(entry) => (
+        <CompletedRow {...entry} isToggled={toggledIds.includes(entry.id)} onToggle={markToggled} />
+      )}
       empty={
         <EmptyState
           illustration="archive"

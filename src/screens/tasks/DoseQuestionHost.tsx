@@ -10,7 +10,7 @@ import { selectToday } from "../../store/core/selectors";
 import { answerDoseQuestion } from "../../store/tasks/completionThunks";
 import { dismissDoseQuestion, type DoseQuestion } from "../../store/tasks/doseQuestionState";
 import { formatDueAt } from "./taskTexts";
-import { ROW_HOLD_MS } from "./useRowHold";
+import { LIST_FREEZE_MS } from "./useFrozenList";
 import { useDoseDetail } from "./useTaskDetails";
 
 /** Shows the store's question about a dose above any screen. Mount it once. */
@@ -26,7 +26,7 @@ export function DoseQuestionHost(): null {
     // The delay keeps the second press of a double tap from answering.
     const timer = setTimeout(() => {
       closeDialog = showOverlay(<DoseDialog question={question} />);
-    }, ROW_HOLD_MS);
+    }, LIST_FREEZE_MS);
     return () => {
       clearTimeout(timer);
       closeDialog?.();

@@ -10,13 +10,13 @@ import { useTheme } from "../../theme/ThemeContext";
 import { OverdueAction } from "./OverdueAction";
 import { TaskRow } from "./TaskRow";
 import { useTaskDividerInset } from "./TaskRowLayout";
-import { useRowHold } from "./useRowHold";
+import { useFrozenList } from "./useFrozenList";
 
 export function OpenTaskList({ header, empty }: { header: ReactNode; empty: ReactNode }): ReactNode {
   const { t, formatNumber } = useI18n();
   const { isSimple } = useTheme();
   const dividerInset = useTaskDividerInset();
-  const { shownValue: groups, heldIds, holdRow } = useRowHold(useAppSelector(selectTaskGroups));
+  const { shownValue: groups, toggledIds, markToggled } = useFrozenList(useAppSelector(selectTaskGroups));
 
   const sections = useMemo(
     () =>
@@ -44,7 +44,12 @@ export function OpenTaskList({ header, empty }: { header: ReactNode; empty: Reac
       empty={empty}
       dividerInset={dividerInset}
       renderItem={(task) => (
-        <TaskRow task={task} isHeld={heldIds.includes(task.id)} onHold={holdRow} isUnderDayHeading />
+        <TaskRow
+          task={task}
+          isToggled={toggledIds.includes(task.id)}
+          onToggle={markToggled}
+          isUnderDayHeading
+        />
       )}
     />
   );

@@ -14,14 +14,14 @@ import { completeTask } from "../../store/tasks/completionThunks";
 import { useTheme } from "../../theme/ThemeContext";
 import { TaskRowLayout } from "./TaskRowLayout";
 import { usePostponeActions } from "./usePostponeActions";
-import { ROW_HOLD_MS } from "./useRowHold";
+import { LIST_FREEZE_MS } from "./useFrozenList";
 import { useTaskDetails } from "./useTaskDetails";
 
 interface TaskRowProps {
   task: Task;
-  /** `isHeld` and `onHold` connect the row to the `useRowHold` of its list. */
-  isHeld: boolean;
-  onHold: (id: string) => void;
+  /** `isToggled` and `onToggle` connect the row to the `useFrozenList` of its list. */
+  isToggled: boolean;
+  onToggle: (id: string) => void;
   /** Leaves out "Today" and "Tomorrow". */
   isUnderDayHeading?: boolean;
 }
@@ -29,8 +29,8 @@ interface TaskRowProps {
 /** An open task. Simple mode has no gestures, which unsteady hands would trigger by accident. */
 export const TaskRow = memo(function TaskRow({
   task,
-  isHeld,
-  onHold,
+  isToggled,
+  onToggle,
   isUnderDayHeading = false,
 }: TaskRowProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -47,7 +47,7 @@ export const TaskRow = memo(function TaskRow({
     icon: "checkmark",
     onPress: () => {
       haptics.playLightImpact();
-      onHold(task.id);
+      onToggle(task.id);
       void dispatch(completeTask({ taskId: task.id, dueAt: task.dueAt }));
     },
   };
@@ -66,9 +66,9 @@ export const TaskRow = memo(function TaskRow({
     <TaskRowLayout
       task={task}
       details={details}
-      isChecked={isHeld}
+      isChecked={isToggled}
       isDisabled={isDisabled}
-      toggle={{ ...doneAction, isFilled: isHeld }}
+      toggle={{ ...doneAction, isFilled: isToggled }}
       actions={actions}
       onLongPress={
         isSimple ? undefined : () => showOverlay(<MenuSheet title={task.title} actions={actions} />)
@@ -78,7 +78,7 @@ export const TaskRow = memo(function TaskRow({
   if (isSimple) {
     return renderRow(false);
   }
-  const isLeaving = isHeld && motionDuration > 0;
+  const isLeaving = isToggled && motionDuration > 0;
   return (
     <SwipeableRow
       recordId={task.id}
@@ -90,7 +90,7 @@ export const TaskRow = memo(function TaskRow({
           style={{
             opacity: isLeaving ? 0.1 : 1,
             transitionProperty: "opacity",
-            transitionDelay: isLeaving ? ROW_HOLD_MS - motionDuration : 0,
+            transitionDelay: isLeaving ? LIST_FREEZE_MS - motionDuration : 0,
             transitionDuration: isLeaving ? motionDuration : 0,
           }}
         >

@@ -10,7 +10,7 @@ import { Icon } from "../../components/Icon";
 import type { Task } from "../../domain/tasks/task";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
-import { CATEGORY_ICONS } from "./categories";
+import { TASK_CATEGORY_ICONS } from "./categories";
 import { getAccessibleName, TaskDetails, type TaskDetail } from "./TaskDetails";
 
 const CHECKBOX_WIDTH = 56;
@@ -59,7 +59,9 @@ export function TaskRowLayout({
       style={[styles.text, isSimple && styles.simpleText, !(isSimple && isStacked) && styles.fill]}
     >
       <TaskDetails title={task.title} details={details} isDone={isChecked && !isSimple} />
-      {!isSimple && !isStacked && <Icon name={CATEGORY_ICONS[task.category]} size={20} color="textMuted" />}
+      {!isSimple && !isStacked && (
+        <Icon name={TASK_CATEGORY_ICONS[task.category]} size={20} color="textMuted" />
+      )}
     </Touchable>
   );
 

@@ -15,7 +15,7 @@ import { HomeCard } from "../shared/HomeCard";
 import { TaskRow } from "./TaskRow";
 import { TaskRowLayout, useTaskDividerInset } from "./TaskRowLayout";
 import { formatTimeOfDay } from "./taskTexts";
-import { useRowHold } from "./useRowHold";
+import { useFrozenList } from "./useFrozenList";
 import { useDoseDetail } from "./useTaskDetails";
 
 /** The tasks on Home: the next five, or in Simple mode those that are overdue or due today. */
@@ -43,7 +43,7 @@ function NextTasksCard(): ReactNode {
   const cardProps = useCardProps();
   const dividerInset = useTaskDividerInset();
   const hasTasks = useAppSelector((state) => state.data.tasks.length > 0);
-  const { shownValue: tasks, heldIds, holdRow } = useRowHold(useAppSelector(selectNextTasks));
+  const { shownValue: tasks, toggledIds, markToggled } = useFrozenList(useAppSelector(selectNextTasks));
   const emptyPrompt = {
     label: t(hasTasks ? "tasks.card.addAnother" : "tasks.addFirst"),
     onPress: () => navigation.navigate("TaskEditor"),
@@ -57,7 +57,12 @@ function NextTasksCard(): ReactNode {
     >
       <DividedRows inset={dividerInset}>
         {tasks.map((task) => (
-          <TaskRow key={task.id} task={task} isHeld={heldIds.includes(task.id)} onHold={holdRow} />
+          <TaskRow
+            key={task.id}
+            task={task}
+            isToggled={toggledIds.includes(task.id)}
+            onToggle={markToggled}
+          />
         ))}
       </DividedRows>
     </HomeCard>
@@ -67,7 +72,7 @@ function NextTasksCard(): ReactNode {
 function TodayCard(): ReactNode {
   const { t } = useI18n();
   const cardProps = useCardProps();
-  const { shownValue, heldIds, holdRow } = useRowHold(useAppSelector(selectTodayEntries));
+  const { shownValue, toggledIds, markToggled } = useFrozenList(useAppSelector(selectTodayEntries));
   const { entries, omittedCount } = shownValue;
 
   return (
@@ -81,8 +86,8 @@ function TodayCard(): ReactNode {
             <TaskRow
               key={task.id}
               task={task}
-              isHeld={heldIds.includes(task.id)}
-              onHold={holdRow}
+              isToggled={toggledIds.includes(task.id)}
+              onToggle={markToggled}
               isUnderDayHeading
             />
           ),

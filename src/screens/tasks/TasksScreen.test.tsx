@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { buildTask } from "../../../test/builders";
 import { openTab, pressButton, pressControl, renderApp, setLocalTime } from "../../../test/renderApp";
 import { readStoredData } from "../../../test/storedData";
-import { getTaskRow, runRowAction, tickTask, waitForRowHold } from "../../../test/taskControls";
+import { getTaskRow, runRowAction, toggleTask, waitForListUpdate } from "../../../test/taskControls";
 import { addMinutes } from "../../domain/dates";
 import * as taskDetails from "./useTaskDetails";
 
@@ -38,7 +38,7 @@ test("a ticked task is stored at once, with a haptic, and shows its tick before 
   expect(screen.getByRole("checkbox", { name: "Dentist" })).toBeChecked();
   expect(services.haptics.lightImpactCount).toBe(1);
   expect((await readStoredData(services)).tasks).toMatchObject([{ status: "done" }]);
-  await waitForRowHold();
+  await waitForListUpdate();
   expect(screen.getByText("All done")).toBeOnTheScreen();
 });
 
@@ -53,10 +53,10 @@ test("a double tap completes one occurrence", async () => {
 
 test("a completed task can be reopened from the Completed filter", async () => {
   await renderTasksTab([{ title: "Dentist" }]);
-  await tickTask("Dentist");
+  await toggleTask("Dentist");
 
   await pressControl("radio", "Completed");
-  await tickTask("Dentist");
+  await toggleTask("Dentist");
   await pressControl("radio", "To do");
 
   expect(screen.getByRole("checkbox", { name: "Dentist" })).not.toBeChecked();
@@ -112,7 +112,7 @@ test("a move to tomorrow can be undone", async () => {
 test("a completed bill is added to spending with one tap", async () => {
   const cost = { amountMinor: 6400, currency: "EUR" };
   const services = await renderTasksTab([{ title: "Electricity", category: "bill", cost }]);
-  await tickTask("Electricity");
+  await toggleTask("Electricity");
 
   await pressButton("Add to spending");
 
@@ -144,7 +144,7 @@ describe("with 10,000 tasks", () => {
     storage.bytesWritten = 0;
     notifier.calls = [];
 
-    await tickTask("Task 7");
+    await toggleTask("Task 7");
 
     const renderedTitles = renderRow.mock.calls.map(([task]) => task.title);
     expect(renderedTitles).toContain("Task 7");

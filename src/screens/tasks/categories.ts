@@ -2,7 +2,7 @@ import type { IconName } from "../../components/Icon";
 import type { Mode } from "../../domain/settings";
 import type { TaskCategory } from "../../domain/tasks/task";
 
-export const CATEGORY_ICONS: Record<TaskCategory, IconName> = {
+export const TASK_CATEGORY_ICONS: Record<TaskCategory, IconName> = {
   homework: "book-outline",
   exam: "school-outline",
   bill: "card-outline",

@@ -8,8 +8,8 @@ import {
   openTask,
   pickTime,
   startFirstTask,
-  tickTask,
-  waitForRowHold,
+  toggleTask,
+  waitForListUpdate,
 } from "../../../test/taskControls";
 
 function renderWithDose(dueAt, now, settings = {}) {
@@ -20,7 +20,7 @@ function renderWithDose(dueAt, now, settings = {}) {
 test("a row says when today's dose was taken, until the day ends", async () => {
   const services = await renderWithDose("2027-01-13T08:00", "2027-01-13T08:05");
 
-  await tickTask("Tablet");
+  await toggleTask("Tablet");
   expect(screen.getByText("Taken today at 08:05")).toBeOnTheScreen();
 
   await setLocalTime(services, "2027-01-14T00:00");
@@ -32,7 +32,7 @@ test("Simple Home shows a taken dose without a Done button, also after a double 
 
   await pressButton("Done, Tablet");
   await pressButton("Done, Tablet");
-  await waitForRowHold();
+  await waitForListUpdate();
 
   expect(screen.getByText("Taken today at 08:05")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Done, Tablet" })).toBeNull();
@@ -44,7 +44,7 @@ test.each([
   ["Yesterday, 08:00", "Tablet, Today, 08:00, Daily, Dose for 12 January taken today at 07:45"],
 ])("asked which dose was taken, the answer %j gives the row %j", async (answer, expected) => {
   await renderWithDose("2027-01-12T08:00", "2027-01-13T07:45");
-  await tickTask("Tablet");
+  await toggleTask("Tablet");
 
   await pressButton(answer);
 
@@ -57,7 +57,7 @@ test("Done on yesterday's notification asks which dose was taken", async () => {
   const [notification] = services.notifier.deliverDue();
 
   await runDeviceEvent(() => services.notifier.respond(notification.id, "done"));
-  await waitForRowHold();
+  await waitForListUpdate();
 
   expect(screen.getByRole("heading", { name: "Which dose did you take?" })).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test.each([
   ["Mark 14 January as taken", 1],
 ])("asked about tomorrow's dose, %j stores %d completions", async (answer, expected) => {
   const services = await renderWithDose("2027-01-14T08:00", "2027-01-13T12:00");
-  await tickTask("Tablet");
+  await toggleTask("Tablet");
 
   await pressButton(answer);
 
@@ -86,7 +86,7 @@ test("the editor lists the recent doses", async () => {
 
 test("the editor warns before a taken dose is made due again", async () => {
   await renderWithDose("2027-01-13T08:00", "2027-01-13T08:05");
-  await tickTask("Tablet");
+  await toggleTask("Tablet");
   await openTask("Tablet");
 
   await pressControl("radio", "Today");

@@ -14,7 +14,7 @@ import { capitalizeText } from "../../domain/text";
 import { toLocalDateTime } from "../../domain/timeZones";
 import type { I18n } from "../../i18n/createI18n";
 
-const A_SUNDAY = "2000-01-02";
+const REFERENCE_SUNDAY = "2000-01-02";
 const SHORTEST_MONTH_LENGTH = 28;
 
 /** "Yesterday", "Friday, 09:00" or "Wed 31 March, 09:00". */
@@ -33,7 +33,7 @@ export function formatTimeOfDay({ t, formatTime }: I18n, dueAt: LocalDateTime, i
 }
 
 export function formatWeekday(i18n: I18n, weekday: Weekday, style: "weekday" | "shortWeekday"): string {
-  return i18n.formatDate(addDays(A_SUNDAY, weekday), style);
+  return i18n.formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
 }
 
 export function listWeekdays({ firstWeekday }: I18n): Weekday[] {

@@ -34,17 +34,17 @@ export function useTaskDetails(task: Task, isUnderDayHeading: boolean): TaskDeta
   const { isSimple } = useTheme();
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector((state) => selectNow(state).timeZone);
-  const isLate = useAppSelector((state) => isOverdue(task, selectNow(state).local));
+  const isTaskOverdue = useAppSelector((state) => isOverdue(task, selectNow(state).local));
   const isSnoozed = useAppSelector((state) => (task.snoozedUntil ?? "") > selectNow(state).instant);
   const doseDetail = useDoseDetail(task);
 
   const dueAt = getEffectiveDueAt(task);
   const dueText =
-    isUnderDayHeading && !isLate && isTodayOrTomorrow(getDate(dueAt), today)
+    isUnderDayHeading && !isTaskOverdue && isTodayOrTomorrow(getDate(dueAt), today)
       ? formatTimeOfDay(i18n, dueAt, task.allDay)
       : formatDueAt(i18n, dueAt, task.allDay, today);
   const details: TaskDetail[] = [
-    isLate ? { text: dueText, icon: "time-outline", color: "warning" } : { text: dueText },
+    isTaskOverdue ? { text: dueText, icon: "time-outline", color: "warning" } : { text: dueText },
   ];
   if (task.repeat !== "none" && !isSimple) {
     details.push({ text: formatRepeatLabel(i18n, task), icon: "repeat-outline" });

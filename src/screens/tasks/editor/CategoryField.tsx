@@ -8,7 +8,7 @@ import type { TaskCategory } from "../../../domain/tasks/task";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import { useI18n } from "../../../i18n/I18nContext";
 import { selectMode } from "../../../store/core/selectors";
-import { CATEGORY_ICONS, listCategories } from "../categories";
+import { TASK_CATEGORY_ICONS, listCategories } from "../categories";
 
 const COMMON_CATEGORY_COUNT = 5;
 
@@ -30,7 +30,7 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNod
     return (
       <Card>
         <SwitchRow
-          icon={CATEGORY_ICONS.medicine}
+          icon={TASK_CATEGORY_ICONS.medicine}
           label={t("tasks.categories.medicine")}
           isOn={value === "medicine"}
           onChange={(isOn) => onChange(isOn ? "medicine" : nonMedicineCategory)}
@@ -45,7 +45,7 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNod
           <Chip
             key={category}
             role="radio"
-            icon={CATEGORY_ICONS[category]}
+            icon={TASK_CATEGORY_ICONS[category]}
             label={t(`tasks.categories.${category}`)}
             isSelected={category === value}
             onPress={() => onChange(category)}

@@ -17,7 +17,7 @@ import { CategoryField } from "./CategoryField";
 import { DoseHistory } from "./DoseHistory";
 import { MedicineFields } from "./MedicineFields";
 import { OccurrenceActions } from "./OccurrenceActions";
-import { RareFields } from "./RareFields";
+import { AdvancedFields } from "./AdvancedFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { applyDraft, createTaskDraft, parseTaskDraft } from "./taskDraft";
 
@@ -76,7 +76,7 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
           {(!isSimple || task.notes !== undefined) && (
             <TextField label={t("taskEditor.notes")} {...form.bindTextField("notes")} multiline />
           )}
-          <RareFields form={form} task={editedTask} />
+          <AdvancedFields form={form} task={editedTask} />
           {isMedicine && <DoseHistory task={task} />}
         </>
       )}

@@ -22,13 +22,13 @@ import type { TaskDraft } from "./taskDraft";
 const WEEKDAY_ROW_MIN_WIDTH = 384;
 const EARLY_REMINDER_KEYS = { 60: "hour", 1440: "day", 4320: "threeDays", 10080: "week" } as const;
 
-interface RareFieldsProps {
+interface AdvancedFieldsProps {
   form: Form<TaskDraft>;
   /** The task as saving would leave it. */
   task: Task;
 }
 
-export function RareFields({ form, task }: RareFieldsProps): ReactNode {
+export function AdvancedFields({ form, task }: AdvancedFieldsProps): ReactNode {
   const { t } = useI18n();
   const { isSimple } = useTheme();
   const today = useAppSelector(selectToday);
@@ -107,7 +107,7 @@ export function RareFields({ form, task }: RareFieldsProps): ReactNode {
   );
 }
 
-function WeekdayChips({ form, task }: RareFieldsProps): ReactNode {
+function WeekdayChips({ form, task }: AdvancedFieldsProps): ReactNode {
   const i18n = useI18n();
   const { textScale, contentWidth } = useTheme();
   const selectedWeekdays = task.repeatWeekdays ?? [getWeekday(getDate(task.dueAt))];
