@@ -1,28 +1,26 @@
 import type { AuthenticationResult, DeviceLock } from "../../src/services/services";
+import type { FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { PhoneState } from "./phoneState";
 
 export class FakeDeviceLock implements DeviceLock {
-  /** The message of each prompt that the phone showed. */
+  /** The message of each prompt that the device showed. */
   readonly promptMessages: string[] = [];
   isAppSwitcherProtected = false;
-  private readonly phone: PhoneState;
-  private readonly faults: FaultInjector;
   private readonly queuedResults: AuthenticationResult[] = [];
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.phone = phone;
-    this.faults = faults;
-  }
+  constructor(
+    private readonly device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {}
 
   isAvailable(): Promise<boolean> {
-    return this.faults.runUncounted(() => this.phone.hasPasscode);
+    return this.faults.runUncounted(() => this.device.hasPasscode);
   }
 
   /** With nothing queued, the user cancels the prompt, which gives "failed". */
   authenticate(promptMessage: string): Promise<AuthenticationResult> {
     return this.faults.runUncounted(() => {
-      if (!this.phone.hasPasscode) {
+      if (!this.device.hasPasscode) {
         return "unavailable";
       }
       this.promptMessages.push(promptMessage);
@@ -41,6 +39,6 @@ export class FakeDeviceLock implements DeviceLock {
   }
 
   setHasPasscode(hasPasscode: boolean): void {
-    this.phone.hasPasscode = hasPasscode;
+    this.device.hasPasscode = hasPasscode;
   }
 }

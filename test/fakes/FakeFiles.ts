@@ -1,6 +1,6 @@
 import type { ExportFile, Files, PickedFile } from "../../src/services/files";
+import type { FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { PhoneState } from "./phoneState";
 
 interface SavedFile {
   name: string;
@@ -16,27 +16,26 @@ export class FakeFiles implements Files {
   openPickedFileCount = 0;
   /** The copies that `saveToDirectory` made. */
   readonly savedFiles: SavedFile[] = [];
-  private readonly phone: PhoneState;
-  private readonly faults: FaultInjector;
   private readonly queuedFiles: { bytes: Buffer; sizeBytes: number }[] = [];
   private readonly queuedDirectoryResults: boolean[] = [];
   private readonly openExportUris = new Set<string>();
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.phone = phone;
-    this.faults = faults;
-    this.canSaveToDirectory = phone.platform === "android";
+  constructor(
+    private readonly device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {
+    this.canSaveToDirectory = device.platform === "android";
   }
 
   getAvailableBytes(): Promise<number> {
-    return this.faults.runOperation(() => this.phone.disk.availableBytes);
+    return this.faults.runOperation(() => this.device.disk.availableBytes);
   }
 
   createExportFile(name: string): Promise<ExportFile> {
     const uri = `file:///cache/exports/${name}`;
     return this.faults.runOperation(() => {
       this.removeExportFile(uri);
-      this.phone.exportFiles.set(uri, []);
+      this.device.exportFiles.set(uri, []);
       this.openExportUris.add(uri);
       return {
         uri,
@@ -87,11 +86,11 @@ export class FakeFiles implements Files {
 
   /** Also limits photo writes. */
   setAvailableBytes(byteCount: number): void {
-    this.phone.disk.availableBytes = byteCount;
+    this.device.disk.availableBytes = byteCount;
   }
 
   listExportUris(): string[] {
-    return [...this.phone.exportFiles.keys()];
+    return [...this.device.exportFiles.keys()];
   }
 
   readExportText(uri: string): string {
@@ -99,7 +98,7 @@ export class FakeFiles implements Files {
   }
 
   private getExportChunks(uri: string): Buffer[] {
-    const chunks = this.phone.exportFiles.get(uri);
+    const chunks = this.device.exportFiles.get(uri);
     if (!chunks) {
       throw new Error(`No export file at ${uri}`);
     }
@@ -111,7 +110,7 @@ export class FakeFiles implements Files {
       if (!this.openExportUris.has(uri)) {
         throw new Error(`Cannot write to the closed file ${uri}`);
       }
-      this.phone.disk.allocate(chunk.length);
+      this.device.disk.allocate(chunk.length);
       this.getExportChunks(uri).push(chunk);
     };
     return this.faults.runOperation(
@@ -121,8 +120,8 @@ export class FakeFiles implements Files {
   }
 
   private removeExportFile(uri: string): void {
-    this.phone.exportFiles.get(uri)?.forEach((chunk) => this.phone.disk.release(chunk.length));
-    this.phone.exportFiles.delete(uri);
+    this.device.exportFiles.get(uri)?.forEach((chunk) => this.device.disk.release(chunk.length));
+    this.device.exportFiles.delete(uri);
     this.openExportUris.delete(uri);
   }
 

@@ -3,12 +3,9 @@ import type { FaultInjector } from "./FaultInjector";
 
 export class FakeLifecycle implements AppLifecycle {
   isSplashScreenVisible = true;
-  private readonly faults: FaultInjector;
   private readonly listeners = new Set<(status: AppStatus) => void>();
 
-  constructor(faults: FaultInjector) {
-    this.faults = faults;
-  }
+  constructor(private readonly faults: FaultInjector) {}
 
   subscribe(listener: (status: AppStatus) => void): () => void {
     this.listeners.add(listener);

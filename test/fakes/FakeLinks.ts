@@ -6,11 +6,8 @@ export class FakeLinks implements SystemLinks {
   systemSettingsOpenCount = 0;
   /** False on a tablet that cannot make calls. */
   hasDialler = true;
-  private readonly faults: FaultInjector;
 
-  constructor(faults: FaultInjector) {
-    this.faults = faults;
-  }
+  constructor(private readonly faults: FaultInjector) {}
 
   openDialler(phoneNumber: string): Promise<void> {
     return this.faults.runUncounted(() => {

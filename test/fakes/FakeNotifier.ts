@@ -6,8 +6,8 @@ import type {
   NotificationResponse,
   Notifier,
 } from "../../src/services/notifier";
+import type { FakeNotification, NotificationState, FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { FakeNotification, NotificationState, PhoneState } from "./phoneState";
 
 const IOS_PENDING_LIMIT = 64;
 const ANDROID_ALARM_LIMIT = 500;
@@ -25,16 +25,15 @@ export class FakeNotifier implements Notifier {
   nextPermissionAnswer: "granted" | "denied" = "granted";
   /** While true, the system refuses every request and `schedule` resolves to null. */
   isSchedulingFailing = false;
-  private readonly phone: PhoneState;
   private readonly state: NotificationState;
-  private readonly faults: FaultInjector;
   private readonly listeners = new Set<(response: NotificationResponse) => void>();
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.phone = phone;
-    this.state = phone.notifications;
-    this.faults = faults;
-    this.maxPendingCount = phone.platform === "ios" ? 60 : 200;
+  constructor(
+    private readonly device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {
+    this.state = device.notifications;
+    this.maxPendingCount = device.platform === "ios" ? 60 : 200;
   }
 
   configure(labels: NotificationLabels): Promise<void> {
@@ -56,7 +55,7 @@ export class FakeNotifier implements Notifier {
         return null;
       }
       const notification = { id, fireAt, payload, actions };
-      return this.phone.platform === "ios" ? this.addIosRequest(notification) : this.addAlarm(notification);
+      return this.device.platform === "ios" ? this.addIosRequest(notification) : this.addAlarm(notification);
     });
   }
 
@@ -134,7 +133,7 @@ export class FakeNotifier implements Notifier {
 
   /** Fires every request that is due by the clock, and returns those shown: none without permission. */
   deliverDue(): FakeNotification[] {
-    const due = this.getPending().filter(({ fireAt }) => fireAt <= this.phone.clock.getTimestamp());
+    const due = this.getPending().filter(({ fireAt }) => fireAt <= this.device.clock.getTimestamp());
     const shown = this.state.permission === "granted" ? due : [];
     due.forEach(({ id }) => this.state.pending.delete(id));
     shown.forEach((notification) => this.state.delivered.set(notification.id, notification));
@@ -151,7 +150,7 @@ export class FakeNotifier implements Notifier {
       throw new Error(`Notification ${id} has no "${action}" action`);
     }
     // On Android, an action button leaves its notification on screen.
-    if (this.phone.platform === "ios" || action === "open") {
+    if (this.device.platform === "ios" || action === "open") {
       this.state.delivered.delete(id);
     }
     const response = { id, action, data: notification.payload.data };
@@ -171,7 +170,7 @@ export class FakeNotifier implements Notifier {
 
   /** iOS rejects a past date, and silently keeps only the earliest 64 requests. */
   private addIosRequest(notification: FakeNotification): string | null {
-    if (notification.fireAt <= this.phone.clock.getTimestamp()) {
+    if (notification.fireAt <= this.device.clock.getTimestamp()) {
       return null;
     }
     this.removeRequest(notification.id);
@@ -188,7 +187,7 @@ export class FakeNotifier implements Notifier {
     if (this.state.pending.size >= ANDROID_ALARM_LIMIT) {
       return null;
     }
-    if (notification.fireAt > this.phone.clock.getTimestamp()) {
+    if (notification.fireAt > this.device.clock.getTimestamp()) {
       this.state.pending.set(notification.id, notification);
     }
     return notification.id;

@@ -1,21 +1,19 @@
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from "../../src/services/photos";
+import type { FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { PhoneState } from "./phoneState";
 
 export class FakePhotoPicker implements PhotoPicker {
   readonly requestedSources: PhotoSource[] = [];
-  private readonly phone: PhoneState;
-  private readonly faults: FaultInjector;
   private readonly queuedResults: (PhotoPickResult | Error)[] = [];
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.phone = phone;
-    this.faults = faults;
-  }
+  constructor(
+    private readonly device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {}
 
   /** The picker's copies that the app has not deleted: base64 contents by URI. */
   get cachedPhotos(): Map<string, string> {
-    return this.phone.pickerCache;
+    return this.device.pickerCache;
   }
 
   /** With nothing queued, the user cancels. */
@@ -32,8 +30,8 @@ export class FakePhotoPicker implements PhotoPicker {
 
   getPendingPhotoUri(): Promise<string | undefined> {
     return this.faults.runUncounted(() => {
-      const uri = this.phone.pendingPhotoUri;
-      this.phone.pendingPhotoUri = undefined;
+      const uri = this.device.pendingPhotoUri;
+      this.device.pendingPhotoUri = undefined;
       return uri;
     });
   }
@@ -53,15 +51,15 @@ export class FakePhotoPicker implements PhotoPicker {
   /** A photo was taken while Android had destroyed the app. It survives `restart()`. */
   setPendingPhoto(base64?: string): { uri: string; base64: string } {
     const photo = this.cachePhoto(base64);
-    this.phone.pendingPhotoUri = photo.uri;
+    this.device.pendingPhotoUri = photo.uri;
     return photo;
   }
 
   private cachePhoto(contents: string | undefined): { uri: string; base64: string } {
-    this.phone.pickedPhotoCount += 1;
-    const uri = `file:///cache/ImagePicker/${this.phone.pickedPhotoCount}.jpg`;
+    this.device.pickedPhotoCount += 1;
+    const uri = `file:///cache/ImagePicker/${this.device.pickedPhotoCount}.jpg`;
     const base64 = contents ?? createJpegBase64(uri);
-    this.phone.pickerCache.set(uri, base64);
+    this.device.pickerCache.set(uri, base64);
     return { uri, base64 };
   }
 }

@@ -1,24 +1,23 @@
 import type { PhotoStorage } from "../../src/services/photos";
+import type { FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { PhoneState } from "./phoneState";
 
 const PHOTO_PATH_PATTERN = /^photos\/[^/]+\.jpg$/;
 
 export class FakePhotoStorage implements PhotoStorage {
   /** Base64 contents by relative path. Tests may read and change it. */
   readonly files: Map<string, string>;
-  private readonly phone: PhoneState;
-  private readonly faults: FaultInjector;
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.files = phone.photos;
-    this.phone = phone;
-    this.faults = faults;
+  constructor(
+    private readonly device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {
+    this.files = device.photos;
   }
 
   /** iOS moves the app's container on an update. `uri` ends with a slash. */
   setDocumentDirectory(uri: string): void {
-    this.phone.documentDirectory = uri;
+    this.device.documentDirectory = uri;
   }
 
   listPaths(): Promise<string[]> {
@@ -26,14 +25,14 @@ export class FakePhotoStorage implements PhotoStorage {
   }
 
   getUri(path: string): string {
-    return this.phone.documentDirectory + path;
+    return this.device.documentDirectory + path;
   }
 
   importImage(sourceUri: string, path: string): Promise<void> {
     return this.faults.runOperation(
       () => {
         this.writeFile(path, this.readPickedPhoto(sourceUri));
-        this.phone.pickerCache.delete(sourceUri);
+        this.device.pickerCache.delete(sourceUri);
       },
       () => this.writeFile(path, getFirstHalf(this.readPickedPhoto(sourceUri))),
     );
@@ -55,7 +54,7 @@ export class FakePhotoStorage implements PhotoStorage {
   }
 
   private readPickedPhoto(uri: string): string {
-    const base64 = this.phone.pickerCache.get(uri);
+    const base64 = this.device.pickerCache.get(uri);
     if (base64 === undefined) {
       throw new Error(`No image at ${uri}; create one with photoPicker.queuePhoto()`);
     }
@@ -69,12 +68,12 @@ export class FakePhotoStorage implements PhotoStorage {
     // A write truncates the file first, so a full disk leaves an empty one.
     this.removeFile(path);
     this.files.set(path, "");
-    this.phone.disk.allocate(Buffer.byteLength(base64, "base64"));
+    this.device.disk.allocate(Buffer.byteLength(base64, "base64"));
     this.files.set(path, base64);
   }
 
   private removeFile(path: string): void {
-    this.phone.disk.release(Buffer.byteLength(this.files.get(path) ?? "", "base64"));
+    this.device.disk.release(Buffer.byteLength(this.files.get(path) ?? "", "base64"));
     this.files.delete(path);
   }
 }

@@ -7,11 +7,8 @@ export class FakeSharing implements Sharing {
   readonly sharedFiles: { uri: string; mimeType: string }[] = [];
   /** While true, the share sheet fails to open. */
   isFailing = false;
-  private readonly faults: FaultInjector;
 
-  constructor(faults: FaultInjector) {
-    this.faults = faults;
-  }
+  constructor(private readonly faults: FaultInjector) {}
 
   shareText(text: string): Promise<void> {
     return this.openShareSheet(() => this.sharedTexts.push(text));

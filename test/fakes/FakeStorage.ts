@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "../../src/services/keyValueStorage";
+import type { FakePlatform, FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
-import type { FakePlatform, PhoneState } from "./phoneState";
 
 const ANDROID_MAX_READABLE_VALUE_BYTES = 2 * 1024 ** 2;
 const ANDROID_DATABASE_SIZE = 256 * 1024 ** 2;
@@ -17,15 +17,16 @@ export class FakeStorage implements KeyValueStorage {
   /** In characters of keys and values. */
   maxTotalSize: number;
   private readonly platform: FakePlatform;
-  private readonly faults: FaultInjector;
   /** iOS keeps the value of a failed write in memory, and serves it to later reads. */
   private readonly unsavedValues = new Map<string, string>();
 
-  constructor(phone: PhoneState, faults: FaultInjector) {
-    this.entries = phone.storageEntries;
-    this.platform = phone.platform;
-    this.faults = faults;
-    this.maxTotalSize = phone.platform === "android" ? ANDROID_DATABASE_SIZE : Infinity;
+  constructor(
+    device: FakeDevice,
+    private readonly faults: FaultInjector,
+  ) {
+    this.entries = device.storageEntries;
+    this.platform = device.platform;
+    this.maxTotalSize = device.platform === "android" ? ANDROID_DATABASE_SIZE : Infinity;
   }
 
   getAllKeys(): Promise<readonly string[]> {

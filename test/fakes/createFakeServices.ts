@@ -2,6 +2,7 @@ import type { LocalDateTime } from "../../src/domain/dates";
 import type { NotificationPermission } from "../../src/services/notifier";
 import type { DeviceLocale, Services } from "../../src/services/services";
 import { FakeClock } from "./FakeClock";
+import { createFakeDevice, type FakePlatform, type FakeDevice } from "./fakeDevice";
 import { FakeDeviceLock } from "./FakeDeviceLock";
 import { FakeFiles } from "./FakeFiles";
 import { FakeHaptics } from "./FakeHaptics";
@@ -14,7 +15,6 @@ import { FakeScreenReader } from "./FakeScreenReader";
 import { FakeSharing } from "./FakeSharing";
 import { FakeStorage } from "./FakeStorage";
 import { FaultInjector } from "./FaultInjector";
-import { createPhoneState, type FakePlatform, type PhoneState } from "./phoneState";
 
 export interface FakeServicesOptions {
   platform?: FakePlatform;
@@ -39,7 +39,7 @@ export interface FakeServices extends Services {
   haptics: FakeHaptics;
   deviceLock: FakeDeviceLock;
   faults: FaultInjector;
-  /** Kills this process, and returns the services of a new one, with no faults, on the same phone. */
+  /** Kills this process, and returns the services of a new one, with no faults, on the same device. */
   restart(): FakeServices;
 }
 
@@ -59,34 +59,34 @@ export function createFakeServices({
   permission = "granted",
 }: FakeServicesOptions = {}): FakeServices {
   const clock = new FakeClock(now, timeZone);
-  return startProcess(createPhoneState(platform, clock, { ...DEFAULT_LOCALE, ...locale }, permission));
+  return startProcess(createFakeDevice(platform, clock, { ...DEFAULT_LOCALE, ...locale }, permission));
 }
 
-function startProcess(phone: PhoneState): FakeServices {
+function startProcess(device: FakeDevice): FakeServices {
   const faults = new FaultInjector();
   return {
-    notifier: new FakeNotifier(phone, faults),
-    storage: new FakeStorage(phone, faults),
-    photoStorage: new FakePhotoStorage(phone, faults),
-    photoPicker: new FakePhotoPicker(phone, faults),
-    files: new FakeFiles(phone, faults),
+    notifier: new FakeNotifier(device, faults),
+    storage: new FakeStorage(device, faults),
+    photoStorage: new FakePhotoStorage(device, faults),
+    photoPicker: new FakePhotoPicker(device, faults),
+    files: new FakeFiles(device, faults),
     sharing: new FakeSharing(faults),
     links: new FakeLinks(faults),
-    clock: phone.clock,
+    clock: device.clock,
     lifecycle: new FakeLifecycle(faults),
     screenReader: new FakeScreenReader(),
     haptics: new FakeHaptics(),
-    deviceLock: new FakeDeviceLock(phone, faults),
+    deviceLock: new FakeDeviceLock(device, faults),
     faults,
     appVersion: "1.0.0",
-    getDeviceLocale: () => phone.locale,
+    getDeviceLocale: () => device.locale,
     generateId: () => {
-      phone.generatedIdCount += 1;
-      return `fa4e0000-0000-4000-8000-${String(phone.generatedIdCount).padStart(12, "0")}`;
+      device.generatedIdCount += 1;
+      return `fa4e0000-0000-4000-8000-${String(device.generatedIdCount).padStart(12, "0")}`;
     },
     restart: () => {
       faults.stop();
-      return startProcess(phone);
+      return startProcess(device);
     },
   };
 }

@@ -30,7 +30,7 @@ export interface NotificationState {
 }
 
 /** Everything that outlives the app's process. */
-export interface PhoneState {
+export interface FakeDevice {
   platform: FakePlatform;
   clock: FakeClock;
   locale: DeviceLocale;
@@ -50,12 +50,12 @@ export interface PhoneState {
   pickedPhotoCount: number;
 }
 
-export function createPhoneState(
+export function createFakeDevice(
   platform: FakePlatform,
   clock: FakeClock,
   locale: DeviceLocale,
   permission: NotificationPermission,
-): PhoneState {
+): FakeDevice {
   return {
     platform,
     clock,
