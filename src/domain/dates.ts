@@ -37,6 +37,11 @@ export function getYear(date: LocalDate | YearMonth): number {
   return Number(date.slice(0, 4));
 }
 
+/** Consecutive months have consecutive indexes. */
+export function getMonthIndex(date: LocalDate | YearMonth): number {
+  return getYear(date) * 12 + Number(date.slice(5, 7));
+}
+
 export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8, 10));
 }

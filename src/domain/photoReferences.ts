@@ -8,6 +8,10 @@ export interface PhotoOwner {
   backPhotoPath?: string;
 }
 
+export function createPhotoPath(id: string): string {
+  return `photos/${id}.jpg`;
+}
+
 export function getPhotoPaths(record: PhotoOwner): string[] {
   return PHOTO_FIELDS.map((field) => record[field]).filter((path) => path !== undefined);
 }

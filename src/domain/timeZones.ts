@@ -36,6 +36,10 @@ export function toLocalDateTime(timestamp: number, timeZone: string): LocalDateT
   );
 }
 
+export function localizeInstant(instant: Instant, timeZone: string): LocalDateTime {
+  return toLocalDateTime(Date.parse(instant), timeZone);
+}
+
 function getOffsetMs(timestamp: number, timeZone: string): number {
   return toUtcTimestamp(toLocalDateTime(timestamp, timeZone)) - timestamp;
 }

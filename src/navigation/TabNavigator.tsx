@@ -18,7 +18,7 @@ import { TABS_BY_MODE } from "./tabs";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Home: HomeScreen,
   Tasks: TasksScreen,
   Shopping: ShoppingScreen,
@@ -38,10 +38,9 @@ export function TabNavigator(): ReactNode {
   usePermissionDialog();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS_BY_MODE[mode].map((name) => {
-        const component = TAB_SCREENS[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      {TABS_BY_MODE[mode].map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { getYear, shiftMonth, type YearMonth } from "../dates";
+import { getMonthIndex, shiftMonth, type YearMonth } from "../dates";
 import { sumByCurrency, sumInCurrency, type Money } from "../money/money";
 import { RECEIPT_CATEGORIES, type Receipt, type ReceiptCategory } from "../receipts/receipt";
 import { getReceiptsOfMonth } from "../receipts/receiptMonths";
@@ -61,8 +61,4 @@ function listChartMonths(month: YearMonth, currentMonth: YearMonth): YearMonth[]
   const lastOffset = Math.ceil(monthOffset / CHART_MONTH_COUNT) * CHART_MONTH_COUNT;
   const firstMonth = shiftMonth(currentMonth, lastOffset - CHART_MONTH_COUNT + 1);
   return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => shiftMonth(firstMonth, index));
-}
-
-function getMonthIndex(month: YearMonth): number {
-  return getYear(month) * 12 + Number(month.slice(5));
 }

@@ -5,10 +5,10 @@ import {
   countDaysBetween,
   getDate,
   getDayOfMonth,
+  getMonthIndex,
   getTime,
   getWeekday,
   getWeekStart,
-  getYear,
   type LocalDate,
   type LocalDateTime,
   type LocalTime,
@@ -122,8 +122,4 @@ function findWeeklyDate(
 
 function roundUp(value: number, step: number): number {
   return Math.ceil(value / step) * step;
-}
-
-function getMonthIndex(date: LocalDate): number {
-  return getYear(date) * 12 + Number(date.slice(5, 7));
 }

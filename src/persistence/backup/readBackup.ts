@@ -1,5 +1,5 @@
 import { listPhotoPaths, type BackupContents } from "../../domain/backup/backupContents";
-import { PHOTO_FIELDS, type PhotoOwner } from "../../domain/photoReferences";
+import { createPhotoPath, PHOTO_FIELDS, type PhotoOwner } from "../../domain/photoReferences";
 import type { PickedFile } from "../../services/files";
 import type { Services } from "../../services/services";
 import { removePhotos } from "../photos/releasedPhotos";
@@ -65,7 +65,7 @@ export async function readBackup(
 function createPathMapper(generateId: () => string): (photoKey: string) => string {
   const pathByKey = new Map<string, string>();
   return (photoKey) => {
-    const path = pathByKey.get(photoKey) ?? `photos/${generateId()}.jpg`;
+    const path = pathByKey.get(photoKey) ?? createPhotoPath(generateId());
     pathByKey.set(photoKey, path);
     return path;
   };

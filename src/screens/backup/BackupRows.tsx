@@ -4,10 +4,10 @@ import { Hint } from "../../components/feedback/Hint";
 import { RowCard } from "../../components/layout/Card";
 import { Row } from "../../components/lists/Row";
 import { getDate } from "../../domain/dates";
-import { toLocalDateTime } from "../../domain/timeZones";
+import { localizeInstant } from "../../domain/timeZones";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectNow, selectToday } from "../../store/core/selectors";
+import { selectTimeZone, selectToday } from "../../store/core/selectors";
 import { useMakeBackup } from "./useMakeBackup";
 import { useRestoreBackup } from "./useRestoreBackup";
 
@@ -36,12 +36,12 @@ export function BackupRows(): ReactNode {
 function useLastBackupText(): string {
   const { t, formatNearDate } = useI18n();
   const lastBackupAt = useAppSelector((state) => state.data.backupStatus.lastBackupAt);
-  const timeZone = useAppSelector((state) => selectNow(state).timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
   if (lastBackupAt === undefined) {
     return t("backup.last.never");
   }
-  const date = getDate(toLocalDateTime(Date.parse(lastBackupAt), timeZone));
+  const date = getDate(localizeInstant(lastBackupAt, timeZone));
   return date === today
     ? t("backup.last.today")
     : t("backup.last.onDate", { date: formatNearDate(date, today) });

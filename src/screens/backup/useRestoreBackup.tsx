@@ -1,13 +1,13 @@
 import { Hint } from "../../components/feedback/Hint";
 import { listPhotoPaths } from "../../domain/backup/backupContents";
 import { getDate, getTime } from "../../domain/dates";
-import { toLocalDateTime } from "../../domain/timeZones";
+import { localizeInstant } from "../../domain/timeZones";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import type { StagedBackup } from "../../persistence/backup/readBackup";
 import { discardStagedBackup, restoreBackup, stageBackup } from "../../store/backup/restoreThunks";
 import { selectHasDataToLose } from "../../store/backup/selectors";
-import { selectNow } from "../../store/core/selectors";
+import { selectTimeZone } from "../../store/core/selectors";
 import { BackupCounts } from "./BackupCounts";
 import { useBackupDialogs, type Choice } from "./useBackupDialogs";
 import { useMakeBackup } from "./useMakeBackup";
@@ -18,12 +18,12 @@ export function useRestoreBackup(): () => void {
   const { t, formatDate, formatTime } = useI18n();
   const dispatch = useAppDispatch();
   const hasDataToLose = useAppSelector(selectHasDataToLose);
-  const timeZone = useAppSelector((state) => selectNow(state).timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const makeBackup = useMakeBackup();
   const { askQuestion, runWithProgress, runWithSpinner, catchFailure } = useBackupDialogs();
 
   function describeCreation({ createdAt }: StagedBackup): string | undefined {
-    const dateTime = createdAt && toLocalDateTime(Date.parse(createdAt), timeZone);
+    const dateTime = createdAt && localizeInstant(createdAt, timeZone);
     return (
       dateTime &&
       t("backup.restore.madeOn", {

@@ -3,10 +3,10 @@ import { memo, type ReactNode } from "react";
 import type { IconAction } from "../../components/controls/IconButton";
 import { getDate } from "../../domain/dates";
 import type { CompletedEntry } from "../../domain/tasks/history";
-import { toLocalDateTime } from "../../domain/timeZones";
+import { localizeInstant } from "../../domain/timeZones";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectNow, selectToday } from "../../store/core/selectors";
+import { selectTimeZone, selectToday } from "../../store/core/selectors";
 import { reopenTask } from "../../store/tasks/completionThunks";
 import { selectLatestCompletions } from "../../store/tasks/selectors";
 import type { TaskDetail } from "./TaskDetails";
@@ -32,12 +32,12 @@ export const CompletedRow = memo(function CompletedRow({
   const i18n = useI18n();
   const { t, formatNearDate } = i18n;
   const today = useAppSelector(selectToday);
-  const timeZone = useAppSelector((state) => selectNow(state).timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const canReopen = useAppSelector(
     (state) => !completion || selectLatestCompletions(state).get(task.id) === completion,
   );
 
-  const localCompletedAt = toLocalDateTime(Date.parse(completedAt), timeZone);
+  const localCompletedAt = localizeInstant(completedAt, timeZone);
   const details: TaskDetail[] = [{ text: formatDueAt(i18n, localCompletedAt, false, today) }];
   if (completion && getDate(completion.dueAt) !== getDate(localCompletedAt)) {
     const date = formatNearDate(getDate(completion.dueAt), today);

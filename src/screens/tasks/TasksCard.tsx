@@ -8,7 +8,12 @@ import { Row } from "../../components/lists/Row";
 import type { TodayEntry } from "../../domain/tasks/todayEntries";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectNextTasks, selectTaskGroups, selectTodayEntries } from "../../store/tasks/selectors";
+import {
+  selectHasTasks,
+  selectNextTasks,
+  selectTaskGroups,
+  selectTodayEntries,
+} from "../../store/tasks/selectors";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { HomeCard } from "../shared/HomeCard";
@@ -42,7 +47,7 @@ function NextTasksCard(): ReactNode {
   const { t } = useI18n();
   const cardProps = useCardProps();
   const dividerInset = useTaskDividerInset();
-  const hasTasks = useAppSelector((state) => state.data.tasks.length > 0);
+  const hasTasks = useAppSelector(selectHasTasks);
   const { shownValue: tasks, toggledIds, markToggled } = useFrozenList(useAppSelector(selectNextTasks));
   const emptyPrompt = {
     label: t(hasTasks ? "tasks.card.addAnother" : "tasks.addFirst"),

@@ -5,6 +5,7 @@ import { Chip, ChipGroup } from "../../components/controls/Chip";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
+import { selectHasTasks } from "../../store/tasks/selectors";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { TabScreen } from "../shared/TabScreen";
 import { CompletedTaskList } from "./CompletedTaskList";
@@ -15,7 +16,7 @@ const FILTERS = ["open", "completed"] as const;
 export function TasksScreen(): ReactNode {
   const navigation = useNavigation();
   const { t } = useI18n();
-  const hasTasks = useAppSelector((state) => state.data.tasks.length > 0);
+  const hasTasks = useAppSelector(selectHasTasks);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("open");
   const openEditor = (): void => {
     setFilter("open");

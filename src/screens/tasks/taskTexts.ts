@@ -11,7 +11,7 @@ import {
 import type { Dose } from "../../domain/tasks/doses";
 import { getAnchorDay, type RepeatRule } from "../../domain/tasks/repeat";
 import { capitalizeText } from "../../domain/text";
-import { toLocalDateTime } from "../../domain/timeZones";
+import { localizeInstant } from "../../domain/timeZones";
 import type { I18n } from "../../i18n/createI18n";
 
 const REFERENCE_SUNDAY = "2000-01-02";
@@ -92,7 +92,7 @@ function describePattern(i18n: I18n, rule: RepeatRule): string | undefined {
 /** Says "Taken today" only of today's dose. Of any other, it names the day that the dose was for. */
 export function describeDose(i18n: I18n, dose: Dose, today: LocalDate, timeZone: string): string {
   const { t, formatNearDate, formatTime } = i18n;
-  const takenAt = toLocalDateTime(Date.parse(dose.completedAt), timeZone);
+  const takenAt = localizeInstant(dose.completedAt, timeZone);
   const time = formatTime(getTime(takenAt));
   const doseDate = formatNearDate(getDate(dose.dueAt), today);
   if (getDate(takenAt) !== today) {

@@ -3,10 +3,10 @@ import { shallowEqual } from "react-redux";
 import { addDays, getDate, getTime, type LocalDate } from "../../domain/dates";
 import { isOverdue } from "../../domain/tasks/grouping";
 import { getEffectiveDueAt, type Task } from "../../domain/tasks/task";
-import { toLocalDateTime } from "../../domain/timeZones";
+import { localizeInstant } from "../../domain/timeZones";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectNow, selectToday } from "../../store/core/selectors";
+import { selectNow, selectTimeZone, selectToday } from "../../store/core/selectors";
 import { selectCurrentDose } from "../../store/tasks/selectors";
 import { useTheme } from "../../theme/ThemeContext";
 import type { TaskDetail } from "./TaskDetails";
@@ -16,7 +16,7 @@ import { describeDose, formatDueAt, formatRepeatLabel, formatTimeOfDay } from ".
 export function useDoseDetail(task: Task): TaskDetail | undefined {
   const i18n = useI18n();
   const today = useAppSelector(selectToday);
-  const timeZone = useAppSelector((state) => selectNow(state).timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const dose = useAppSelector((state) => selectCurrentDose(state, task), shallowEqual);
   return (
     dose && {
@@ -33,7 +33,7 @@ export function useTaskDetails(task: Task, isUnderDayHeading: boolean): TaskDeta
   const i18n = useI18n();
   const { isSimple } = useTheme();
   const today = useAppSelector(selectToday);
-  const timeZone = useAppSelector((state) => selectNow(state).timeZone);
+  const timeZone = useAppSelector(selectTimeZone);
   const isTaskOverdue = useAppSelector((state) => isOverdue(task, selectNow(state).local));
   const isSnoozed = useAppSelector((state) => (task.snoozedUntil ?? "") > selectNow(state).instant);
   const doseDetail = useDoseDetail(task);
@@ -53,7 +53,7 @@ export function useTaskDetails(task: Task, isUnderDayHeading: boolean): TaskDeta
     details.push({ text: i18n.formatMoney(task.cost) });
   }
   if (task.snoozedUntil && isSnoozed) {
-    const time = i18n.formatTime(getTime(toLocalDateTime(Date.parse(task.snoozedUntil), timeZone)));
+    const time = i18n.formatTime(getTime(localizeInstant(task.snoozedUntil, timeZone)));
     details.push({ text: i18n.t("tasks.snoozedUntil", { time }), icon: "alarm-outline" });
   }
   return doseDetail ? [...details, doseDetail] : details;

@@ -1,4 +1,4 @@
-import { collectPhotoPaths } from "../../domain/photoReferences";
+import { collectPhotoPaths, createPhotoPath } from "../../domain/photoReferences";
 import {
   readCameraDraft,
   removeCameraDraft,
@@ -45,7 +45,7 @@ export function pickPhoto(source: PhotoSource, cameraDraft: CameraDraft): AppThu
 /** Stores the image at `sourceUri` under a new name. Never rejects, and a failure leaves no file. */
 export function importPhoto(sourceUri: string): AppThunk<Promise<PhotoResult>> {
   return async (_dispatch, _getState, { services: { photoStorage, generateId } }) => {
-    const path = `photos/${generateId()}.jpg`;
+    const path = createPhotoPath(generateId());
     try {
       await photoStorage.importImage(sourceUri, path);
       return { status: "imported", path };

@@ -9,6 +9,7 @@ import { sumRecurringBills } from "../../domain/spending/recurringBills";
 import { selectToday } from "../core/selectors";
 import { selectDefaultCurrency, selectReceipts } from "../receipts/selectors";
 import type { RootState } from "../rootReducer";
+import { selectTasks } from "../tasks/selectors";
 
 const selectMonthArgument = (_state: RootState, month: YearMonth): YearMonth => month;
 const selectBudget = (state: RootState): Money | undefined => state.data.settings.monthlyBudget;
@@ -31,7 +32,7 @@ export const selectBudgetStatus = createSelector(
 );
 
 export const selectRecurringTotals = createSelector(
-  [(state: RootState) => state.data.tasks, selectToday, selectDefaultCurrency],
+  [selectTasks, selectToday, selectDefaultCurrency],
   sumRecurringBills,
 );
 

@@ -2,7 +2,7 @@ import { addDays, getDate, getTime } from "../../domain/dates";
 import { findTaskWithOpenOccurrence, type OccurrenceReference } from "../../domain/tasks/completion";
 import { getDueAtAfterSkip } from "../../domain/tasks/reschedule";
 import { getSnoozeEnd, type Task } from "../../domain/tasks/task";
-import { toLocalDateTime, type ZonedTime } from "../../domain/timeZones";
+import { localizeInstant, type ZonedTime } from "../../domain/timeZones";
 import { readClock } from "../core/deviceState";
 import { selectI18n } from "../core/selectors";
 import { commitWithUndo } from "../core/thunks";
@@ -22,7 +22,7 @@ export function snoozeTask(
     const { t, formatTime } = selectI18n(getState());
     const now = pressedAt ?? readClock(services.clock);
     const snoozedUntil = getSnoozeEnd(now.instant);
-    const time = formatTime(getTime(toLocalDateTime(Date.parse(snoozedUntil), now.timeZone)));
+    const time = formatTime(getTime(localizeInstant(snoozedUntil, now.timeZone)));
     const message = t("tasks.notices.snoozed", { title: task.title, time });
     const action = recordSnooze({ ...occurrence, snoozedUntil, updatedAt: now.instant });
     return dispatch(commitWithUndo(action, { message }));

@@ -7,10 +7,11 @@ import { indexLatestCompletions, listCompletedEntries } from "../../domain/tasks
 import type { Completion, Task } from "../../domain/tasks/task";
 import { listTodayEntries } from "../../domain/tasks/todayEntries";
 import { toTimestamp, toZonedTime } from "../../domain/timeZones";
-import { selectNow, selectToday } from "../core/selectors";
+import { selectNow, selectTimeZone, selectToday } from "../core/selectors";
 import type { RootState } from "../rootReducer";
 
-const selectTasks = (state: RootState): readonly Task[] => state.data.tasks;
+export const selectTasks = (state: RootState): readonly Task[] => state.data.tasks;
+export const selectHasTasks = (state: RootState): boolean => state.data.tasks.length > 0;
 export const selectCompletions = (state: RootState): readonly Completion[] => state.data.completions;
 
 export const selectTaskGroups = createSelector(
@@ -28,9 +29,8 @@ export const selectNextTasks = createSelector([selectTaskGroups], getNextTasks);
 export const selectCompletedEntries = createSelector([selectTasks, selectCompletions], listCompletedEntries);
 export const selectLatestCompletions = createSelector([selectCompletions], indexLatestCompletions);
 
-const selectDayStart = createSelector(
-  [selectToday, (state: RootState) => selectNow(state).timeZone],
-  (today, timeZone) => toZonedTime(toTimestamp(combineDateTime(today, "00:00"), timeZone), timeZone),
+const selectDayStart = createSelector([selectToday, selectTimeZone], (today, timeZone) =>
+  toZonedTime(toTimestamp(combineDateTime(today, "00:00"), timeZone), timeZone),
 );
 
 /** The result may be a new object on each call: compare it with `shallowEqual`. */

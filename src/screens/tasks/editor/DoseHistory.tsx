@@ -5,7 +5,7 @@ import { Section } from "../../../components/layout/SectionLabel";
 import { StaticRow } from "../../../components/lists/Row";
 import { getDate, getTime } from "../../../domain/dates";
 import type { Completion, Task } from "../../../domain/tasks/task";
-import { toLocalDateTime } from "../../../domain/timeZones";
+import { localizeInstant } from "../../../domain/timeZones";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import { useI18n } from "../../../i18n/I18nContext";
 import { selectNow } from "../../../store/core/selectors";
@@ -27,7 +27,7 @@ export function DoseHistory({ task }: { task: Task }): ReactNode {
   }
 
   const describeIntake = ({ dueAt, completedAt }: Completion): string => {
-    const takenAt = toLocalDateTime(Date.parse(completedAt), now.timeZone);
+    const takenAt = localizeInstant(completedAt, now.timeZone);
     const time = formatTime(getTime(takenAt));
     return getDate(takenAt) === getDate(dueAt)
       ? t("taskEditor.history.takenAt", { time })

@@ -9,6 +9,7 @@ import {
   MAX_TASK_TITLE_LENGTH,
   type Task,
 } from "../../../domain/tasks/task";
+import { collapseWhitespace } from "../../../domain/text";
 import { hasErrors, type FieldErrors, type ParseResult } from "../../../hooks/useForm";
 import type { I18n } from "../../../i18n/createI18n";
 import { getTextError } from "../../../i18n/fieldMessages";
@@ -63,7 +64,7 @@ export function applyDraft(task: Task, draft: TaskDraft, { language }: I18n): Ta
   };
   return {
     ...applySchedule(task, schedule),
-    title: draft.title.trim().replace(/\s+/g, " "),
+    title: collapseWhitespace(draft.title),
     category,
     notes: draft.notes.trim() || undefined,
     earlyReminderMinutes: draft.earlyReminderMinutes,
