@@ -1,7 +1,7 @@
 import type { z } from "zod";
 
 import type { BackupCollectionName } from "../../domain/backup/backupContents";
-import { COLLECTIONS, type RecordTypes } from "../../domain/collections";
+import { getCompiledSchema, type RecordTypes } from "../../domain/collections";
 import { localDateSchema } from "../../domain/dates";
 import { PHOTO_FIELDS } from "../../domain/photoReferences";
 import { settingsSchema, type Settings } from "../../domain/settings";
@@ -39,7 +39,7 @@ export function parseRecord<Name extends BackupCollectionName>(
       fields[field] = getPhotoPath(photoKey);
     }
   }
-  return validateFields(COLLECTIONS[name].schema, fields, locateRecord(name, index, value));
+  return validateFields(getCompiledSchema(name), fields, locateRecord(name, index, value));
 }
 
 function validateFields<Result>(

@@ -1,7 +1,7 @@
 import type { AppData } from "../../domain/appData";
 import {
-  COLLECTIONS,
   getComparator,
+  getCompiledSchema,
   mapCollections,
   type CollectionName,
   type Collections,
@@ -48,10 +48,9 @@ function parseCollection<Name extends CollectionName>(
   pageNumbers: readonly number[],
   textByKey: ReadonlyMap<string, string | null>,
 ): ParsedCollection<Name> {
-  const { schema } = COLLECTIONS[name];
   const recordById = new Map<string, RecordTypes[Name]>();
   const parseEntry = (entry: unknown): unknown => {
-    const { data: record } = schema.safeParse(entry);
+    const { data: record } = getCompiledSchema(name).safeParse(entry);
     if (!record || recordById.has(record.id)) {
       return entry;
     }
