@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin has no entry for `MD3LightTheme` or `MD3DarkTheme`: importing either bundles all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import type { Theme } from "./createTheme";
 import { FONTS } from "./tokens";
@@ -11,7 +12,8 @@ const PAPER_FONTS = configureFonts({
 export function createPaperTheme({ colors, isDark, motionDuration }: Theme): MD3Theme {
   const { surface } = colors;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    ...DefaultTheme,
+    dark: isDark,
     fonts: PAPER_FONTS,
     animation: { scale: motionDuration === 0 ? 0 : 1 },
     colors: {
