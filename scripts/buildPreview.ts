@@ -17,8 +17,6 @@ process.exitCode = runExpo([
   "export:embed",
   ...["--platform", "web"],
   ...["--dev", "false"],
-  // Keeps function names in the stack traces of browser tests.
-  ...["--minify", "false"],
   ...["--entry-file", "dev/index.tsx"],
   ...["--bundle-output", path.join(PREVIEW_DIRECTORY, BUNDLE_NAME)],
   ...["--assets-dest", PREVIEW_DIRECTORY],
