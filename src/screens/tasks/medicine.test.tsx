@@ -84,6 +84,19 @@ test("the editor lists the recent doses", async () => {
   expect(screen.getByText("Taken at 10:05")).toBeOnTheScreen();
 });
 
+test("an editor left open since the previous dose offers Done for today's", async () => {
+  const services = await renderWithDose("2027-01-13T08:00", "2027-01-13T08:05");
+  await openTask("Tablet");
+  await setLocalTime(services, "2027-01-14T08:05");
+  const [notification] = services.notifier.deliverDue();
+  await runDeviceEvent(() => services.notifier.respond(notification.id, "done"));
+  await setLocalTime(services, "2027-01-15T08:05");
+
+  await pressButton("Done");
+
+  expect((await readStoredData(services)).completions[0].dueAt).toBe("2027-01-15T08:00");
+});
+
 test("the editor warns before a taken dose is made due again", async () => {
   await renderWithDose("2027-01-13T08:00", "2027-01-13T08:05");
   await toggleTask("Tablet");

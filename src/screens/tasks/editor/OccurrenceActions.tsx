@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/controls/Button";
@@ -13,6 +13,7 @@ import { completeTask, reopenTask } from "../../../store/tasks/completionThunks"
 import { selectLatestCompletions } from "../../../store/tasks/selectors";
 import { SPACING } from "../../../theme/tokens";
 import { usePostponeActions, type TaskAction } from "../usePostponeActions";
+import { useRowHold } from "../useRowHold";
 import { useDoseDetail } from "../useTaskDetails";
 
 interface OccurrenceActionsProps {
@@ -21,7 +22,7 @@ interface OccurrenceActionsProps {
   closeAfter: (isStored: Promise<boolean>) => void;
 }
 
-/** What can be done with the occurrence that the editor was opened on. Each action closes the editor. */
+/** What can be done with the open occurrence, which may change while the editor stays open. Each action closes the editor. */
 export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useI18n();
@@ -30,13 +31,13 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
   const latestCompletion = useAppSelector((state) => selectLatestCompletions(state).get(task.id));
   const doseDetail = useDoseDetail(task);
   // The second press of a double tap must meet the same occurrence as the first.
-  const [initialTask] = useState(task);
-  const postponeActions = usePostponeActions(initialTask);
+  const { shownValue: shownTask, holdRow } = useRowHold(task);
+  const postponeActions = usePostponeActions(shownTask);
 
   const doneAction: TaskAction = {
     label: t("tasks.actions.done"),
     icon: "checkmark",
-    onPress: () => dispatch(completeTask({ taskId: task.id, dueAt: initialTask.dueAt })),
+    onPress: () => dispatch(completeTask({ taskId: task.id, dueAt: shownTask.dueAt })),
   };
   const endingCompletion = latestCompletion?.completedAt === task.completedAt ? latestCompletion : undefined;
   const reopenAction: TaskAction = {
@@ -45,11 +46,11 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
     onPress: () => dispatch(reopenTask(task.id, endingCompletion?.id)),
   };
   // Beside "Taken today", a Done or Skip for a later day's dose would be read as today's.
-  const isLaterDose = task.category === "medicine" && getDate(getEffectiveDueAt(initialTask)) > today;
+  const isLaterDose = task.category === "medicine" && getDate(getEffectiveDueAt(shownTask)) > today;
   const openActions = isLaterDose ? [] : [doneAction, ...postponeActions];
   const isUnchanged =
-    task.status === initialTask.status && getEffectiveDueAt(task) === getEffectiveDueAt(initialTask);
-  const actions = initialTask.status === "done" ? [reopenAction] : openActions;
+    task.status === shownTask.status && getEffectiveDueAt(task) === getEffectiveDueAt(shownTask);
+  const actions = shownTask.status === "done" ? [reopenAction] : openActions;
 
   return (
     <>
@@ -57,7 +58,10 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
       {isUnchanged && actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ onPress, ...action }) => {
-            const runAction = (): void => closeAfter(onPress());
+            const runAction = (): void => {
+              holdRow(task.id);
+              closeAfter(onPress());
+            };
             return (
               <Button
                 key={action.label}
