@@ -12,7 +12,7 @@ import { reduceDocuments } from "./documents/reduceDocuments";
 import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
 import { reduceReminders, type ReminderState } from "./reminders/reminderState";
-import { reduceDoseQuestion, type DoseQuestion } from "./tasks/doseQuestionState";
+import { reduceDoseQuestions, type DoseQuestion } from "./tasks/doseQuestionState";
 import { reduceTasks } from "./tasks/reduceTasks";
 import { reduceRecentlyDeleted } from "./recentlyDeleted/reduceRecentlyDeleted";
 import { reduceShopping } from "./shopping/reduceShopping";
@@ -22,7 +22,7 @@ export interface RootState {
   storage: StorageState;
   device: DeviceState;
   notice: NoticeState;
-  doseQuestion: DoseQuestion | null;
+  doseQuestions: readonly DoseQuestion[];
   lock: LockState;
   reminders: ReminderState;
 }
@@ -51,7 +51,7 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     storage: reduceStorage,
     device: createDeviceReducer(services),
     notice: reduceNotice,
-    doseQuestion: reduceDoseQuestion,
+    doseQuestions: reduceDoseQuestions,
     lock: reduceLock,
     reminders: reduceReminders,
   });

@@ -13,10 +13,10 @@ import { formatDueAt } from "./taskTexts";
 import { LIST_FREEZE_MS } from "./useFrozenList";
 import { useDoseDetail } from "./useTaskDetails";
 
-/** Shows the store's question about a dose above any screen. Mount it once. */
+/** Shows the store's questions about doses above any screen, one at a time. Mount it once. */
 export function DoseQuestionHost(): null {
   const showOverlay = useOverlay();
-  const question = useAppSelector((state) => state.doseQuestion);
+  const question = useAppSelector((state) => state.doseQuestions[0]);
 
   useEffect(() => {
     if (!question) {
@@ -42,7 +42,7 @@ function DoseDialog({ question }: { question: DoseQuestion }): ReactNode {
   const { task } = question;
   const today = useAppSelector(selectToday);
   const doseDetail = useDoseDetail(task);
-  const dismiss = (): void => void dispatch(dismissDoseQuestion());
+  const dismiss = (): void => void dispatch(dismissDoseQuestion({ taskId: task.id }));
   const answerWith = (dueAt: LocalDateTime) => (): void => void dispatch(answerDoseQuestion(question, dueAt));
 
   if (question.kind === "earlierOrToday") {

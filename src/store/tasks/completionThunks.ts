@@ -43,7 +43,7 @@ export function completeTask(
 /** The dose counts as taken when Done was pressed, so that a slow answer cannot skip a dose that fell due since. */
 export function answerDoseQuestion(question: DoseQuestion, dueAt: LocalDateTime): AppThunk<Promise<boolean>> {
   return (dispatch) => {
-    dispatch(dismissDoseQuestion());
+    dispatch(dismissDoseQuestion({ taskId: question.task.id }));
     return dispatch(commitCompletion({ taskId: question.task.id, dueAt }, question.askedAt));
   };
 }

@@ -10,12 +10,19 @@ import { recordCompletion } from "./actions";
 export type DoseQuestion = Exclude<DoseResolution, { kind: "certain" }> & { task: Task; askedAt: ZonedTime };
 
 export const askDoseQuestion = createAction<DoseQuestion>("doseQuestion/ask");
-export const dismissDoseQuestion = createAction("doseQuestion/dismiss");
+export const dismissDoseQuestion = createAction<{ taskId: string }>("doseQuestion/dismiss");
 
-export function reduceDoseQuestion(state: DoseQuestion | null = null, action: Action): DoseQuestion | null {
+/** A queue with at most one question per task, because Done can be pressed on several notifications in a row. */
+export function reduceDoseQuestions(
+  state: readonly DoseQuestion[] = [],
+  action: Action,
+): readonly DoseQuestion[] {
+  const omitQuestion = (taskId: string): DoseQuestion[] => state.filter(({ task }) => task.id !== taskId);
   if (askDoseQuestion.match(action)) {
-    return action.payload;
+    return [...omitQuestion(action.payload.task.id), action.payload];
   }
-  const isAnswered = recordCompletion.match(action) && action.payload.taskId === state?.task.id;
-  return isAnswered || dismissDoseQuestion.match(action) || setReplacedData.match(action) ? null : state;
+  if (recordCompletion.match(action) || dismissDoseQuestion.match(action)) {
+    return omitQuestion(action.payload.taskId);
+  }
+  return setReplacedData.match(action) ? [] : state;
 }

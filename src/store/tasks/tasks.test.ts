@@ -147,7 +147,7 @@ describe("medicine", () => {
     await complete();
 
     expect(getCompletedDueAts()).toEqual([]);
-    expect(store.getState().doseQuestion).toMatchObject({
+    expect(store.getState().doseQuestions[0]).toMatchObject({
       earlierDueAt: "2027-01-12T20:00",
       todayDueAt: "2027-01-13T20:00",
     });
@@ -161,9 +161,24 @@ describe("medicine", () => {
     await complete();
     services.clock.setLocalTime("2027-01-13T12:02");
 
-    await store.dispatch(answerDoseQuestion(store.getState().doseQuestion, "2027-01-12T12:01"));
+    await store.dispatch(answerDoseQuestion(store.getState().doseQuestions[0], "2027-01-12T12:01"));
 
     expect(getTask().dueAt).toBe("2027-01-13T12:01");
+  });
+
+  test("a question about a second medicine waits for the answer to the first", async () => {
+    const fields = { ...MEDICINE, dueAt: "2027-01-12T20:00" };
+    const { task, store, complete } = await startWithTask(fields);
+    const secondTask = buildTask(fields);
+    await store.dispatch(saveTask(secondTask));
+    const listAskedIds = () => store.getState().doseQuestions.map((question) => question.task.id);
+
+    await complete();
+    await store.dispatch(completeTask({ taskId: secondTask.id, dueAt: fields.dueAt }));
+    expect(listAskedIds()).toEqual([task.id, secondTask.id]);
+
+    await store.dispatch(answerDoseQuestion(store.getState().doseQuestions[0], fields.dueAt));
+    expect(listAskedIds()).toEqual([secondTask.id]);
   });
 
   test("a taken dose keeps its position among today's entries", async () => {
