@@ -46,6 +46,33 @@ test("a new date reopens a done task", () => {
   });
 });
 
+describe("a daily task that ended on 2 March", () => {
+  const endedTask = buildTask({
+    repeat: "daily",
+    dueAt: "2027-02-28T09:00",
+    repeatUntil: "2027-03-02",
+    status: "done",
+    completedAt: "2027-03-02T08:00:00.000Z",
+  });
+
+  test.each(["2027-03-09", undefined])("continues on 3 March when until becomes %s", (until) => {
+    expect(applySchedule(endedTask, { ...SCHEDULE, repeat: "daily", until })).toMatchObject({
+      status: "open",
+      dueAt: "2027-03-03T09:00",
+    });
+  });
+
+  test.each(["2027-03-01", "2027-03-02"])("stays done when until becomes %s", (until) => {
+    expect(applySchedule(endedTask, { ...SCHEDULE, repeat: "daily", until }).status).toBe("done");
+  });
+});
+
+test("a done one-off task that is made to repeat opens its next occurrence", () => {
+  const task = buildTask({ dueAt: "2027-02-28T09:00", status: "done" });
+
+  expect(applySchedule(task, SCHEDULE)).toMatchObject({ status: "open", dueAt: "2027-03-28T09:00" });
+});
+
 test("a weekly task starts on the first of its weekdays", () => {
   expect(applySchedule(rent, { ...SCHEDULE, repeat: "weekly", weekdays: [4, 2] })).toMatchObject({
     dueAt: "2027-03-02T09:00",

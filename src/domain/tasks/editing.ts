@@ -10,7 +10,7 @@ import {
   type Weekday,
 } from "../dates";
 import type { ZonedTime } from "../timeZones";
-import { getAnchorDay } from "./repeat";
+import { getAnchorDay, getNextDueAtFrom } from "./repeat";
 import { getNextFullHour } from "./reschedule";
 import type { Task } from "./task";
 
@@ -41,7 +41,10 @@ export function createBlankTask(id: string, now: ZonedTime): Task {
   };
 }
 
-/** A new date or time reopens a done task and ends a snooze. That, or a new rule, also ends a move. */
+/**
+ * A new date or time reopens a done task and ends a snooze. That, or a new rule, also ends a move.
+ * A rule that gives a done task further occurrences reopens it at the first of them.
+ */
 export function applySchedule(task: Task, input: ScheduleInput): Task {
   const { time, allDay, repeat, interval, until } = input;
   const weekdays = repeat === "weekly" ? [...input.weekdays].sort() : [];
@@ -57,18 +60,30 @@ export function applySchedule(task: Task, input: ScheduleInput): Task {
     repeatUntil: repeat === "none" ? undefined : until,
     anchorDay: getAnchorDay({ ...task, repeat, anchorDay }),
   };
+  const continuationDate = isSameDate ? findContinuationDate(task, editedTask) : undefined;
 
-  if (isSameDate && allDay === task.allDay && (allDay || time === getTime(task.dueAt))) {
+  if (!continuationDate && isSameDate && allDay === task.allDay && (allDay || time === getTime(task.dueAt))) {
     return hasSamePattern(task, editedTask) ? editedTask : { ...editedTask, movedTo: undefined };
   }
   return {
     ...editedTask,
-    dueAt: combineDateTime(date, allDay ? "00:00" : time),
+    dueAt: combineDateTime(continuationDate ?? date, allDay ? "00:00" : time),
     movedTo: undefined,
     snoozedUntil: undefined,
     status: "open",
     completedAt: undefined,
   };
+}
+
+/** Returns the date of the first occurrence that the rule of `editedTask` adds after the end of a done `task`. */
+function findContinuationDate(task: Task, editedTask: Task): LocalDate | undefined {
+  const isSameRule = hasSamePattern(task, editedTask) && task.repeatUntil === editedTask.repeatUntil;
+  if (task.status === "open" || isSameRule) {
+    return undefined;
+  }
+  // `dueAt` stays behind when the completion that ends a task also covers missed occurrences.
+  const nextDueAt = getNextDueAtFrom(editedTask, addDays(task.repeatUntil ?? getDate(task.dueAt), 1));
+  return nextDueAt && getDate(nextDueAt);
 }
 
 /** Returns the first date from `date` on that falls on one of `weekdays`, or `date` when there are none. */
