@@ -33,7 +33,8 @@ export function DocumentRenewalScreen({ route }: StackScreenProps<"DocumentRenew
     save: async (document) => {
       const isSaved = await dispatch(commitAction(saveDocument(document)));
       if (isSaved) {
-        dispatch(showNotice({ message: t("documents.renewal.saved", { title: document.title }) }));
+        const message = t("documents.renewal.saved", { title: document.title });
+        dispatch(showNotice({ message, isAboutDocument: true }));
       }
       return isSaved;
     },

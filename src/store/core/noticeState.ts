@@ -6,6 +6,8 @@ import { rollBackData, setReplacedData, undoChanges } from "./actions";
 export interface NoticeContent {
   message: string;
   isError?: boolean;
+  /** The notice is dismissed when the document lock returns. */
+  isAboutDocument?: boolean;
   /** What Undo reverts. */
   changes?: readonly CollectionChange[];
   /** A second button, which commits `action` and confirms it with `message` and an Undo of its own. */

@@ -37,7 +37,7 @@ export function commitAction(action: Action): AppThunk<Promise<boolean>> {
 /** Like `commitAction`, and offers Undo for exactly the records that `action` changed, if there are any. */
 export function commitWithUndo(
   action: Action,
-  notice: Pick<NoticeContent, "message" | "followUp">,
+  notice: Pick<NoticeContent, "message" | "isAboutDocument" | "followUp">,
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
     const previousData = getState().data;
@@ -57,6 +57,7 @@ export function deleteWithUndo(target: DeletionTarget, message: string): AppThun
       deletionId: services.generateId(),
       deletedAt: readClock(services.clock).instant,
     };
-    return dispatch(commitWithUndo(deleteRecords(deletion), { message }));
+    const isAboutDocument = target.collection === "documents";
+    return dispatch(commitWithUndo(deleteRecords(deletion), { message, isAboutDocument }));
   };
 }

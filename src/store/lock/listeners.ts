@@ -1,4 +1,5 @@
 import { enterForeground, leaveForeground } from "../core/deviceState";
+import { dismissNotice } from "../core/noticeState";
 import type { StartListening } from "../storeTypes";
 import { endGracePeriod, setUnlocked, startGracePeriod } from "./lockState";
 import { selectAreDocumentsCovered, selectIsLockEnabled } from "./selectors";
@@ -15,6 +16,15 @@ export function addLockListeners(startListening: StartListening): void {
     actionCreator: enterForeground,
     effect: (_action, { dispatch, extra }) => {
       dispatch(endGracePeriod({ timestamp: extra.services.clock.getTimestamp() }));
+    },
+  });
+
+  // A notice outlasts the grace period under a screen reader, and while timers pause in the background.
+  startListening({
+    predicate: (_action, state) =>
+      state.notice.content?.isAboutDocument === true && selectAreDocumentsCovered(state),
+    effect: (_action, { dispatch }) => {
+      dispatch(dismissNotice());
     },
   });
 

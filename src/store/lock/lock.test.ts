@@ -1,13 +1,16 @@
+import { buildDocument, buildTask } from "../../../test/builders";
 import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import { flushPromises, startStore } from "../../../test/startStore";
 import { createInstall } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 import { updateSettings } from "../core/actions";
+import { deleteWithUndo } from "../core/thunks";
 import { selectAreDocumentsCovered } from "./selectors";
 import { authenticateUser, runWithSystemUi, unlockDocuments } from "./thunks";
 
 async function startWithLock({ lockDocuments = true, hasPasscode = true } = {}) {
-  const services = await createInstall({ data: { settings: { lockDocuments } } });
+  const data = { settings: { lockDocuments }, documents: [buildDocument()], tasks: [buildTask()] };
+  const services = await createInstall({ data });
   services.deviceLock.setHasPasscode(hasPasscode);
   const store = await startStore(services);
   return { services, store, isCovered: () => selectAreDocumentsCovered(store.getState()) };
@@ -100,6 +103,19 @@ test.each([
   services.lifecycle.emit("active");
 
   expect(isCovered()).toBe(expected);
+});
+
+test.each([
+  ["documents", undefined],
+  ["tasks", "Deleted"],
+])("after relocking, the notice of a deletion from %s is %s", async (collection, expected) => {
+  const { services, store } = await startUnlocked();
+  const [{ id }] = store.getState().data[collection];
+  await store.dispatch(deleteWithUndo({ collection, ids: [id] }, "Deleted"));
+
+  leaveAppFor(services, 2 * MINUTE_MS);
+
+  expect(store.getState().notice.content?.message).toBe(expected);
 });
 
 test("the time spent in the prompt does not relock", async () => {

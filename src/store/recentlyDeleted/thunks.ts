@@ -32,7 +32,7 @@ export function restoreGroup(group: DeletionGroup, name: string): AppThunk<Promi
     const message = list
       ? t("recentlyDeleted.restoredToList", { name, listName: list.name })
       : t("recentlyDeleted.restored", { name });
-    dispatch(showNotice({ message }));
+    dispatch(showNotice({ message, isAboutDocument: target.collection === "documents" }));
   };
 }
 
