@@ -24,7 +24,7 @@ import { readClock } from "../core/deviceState";
 import { commitAction, deleteWithUndo } from "../core/thunks";
 import { putTasks } from "../tasks/actions";
 import { confirmBackupSaved, createBackup, dismissBackupReminder, shareBackup } from "./backupThunks";
-import { stageBackup } from "./restoreThunks";
+import { restoreBackup, stageBackup } from "./restoreThunks";
 import { selectIsBackupReminderShown } from "./selectors";
 
 const PHOTO = encodePhoto("a receipt photo");
@@ -194,6 +194,19 @@ describe("with the document lock on", () => {
     await expect(store.dispatch(createThunk())).rejects.toMatchObject({ reason: "cancelled" });
     services.deviceLock.queueResult("succeeded");
     await expect(store.dispatch(createThunk())).resolves.toMatchObject({ missingPhotoCount: 0 });
+  });
+
+  test("a checked backup is not restored after the app has locked again", async () => {
+    const { store, services } = await startInstall({ settings: { lockDocuments: true } });
+    services.deviceLock.queueResult("succeeded");
+    services.files.queueFile(buildBackupText());
+    const backup = await store.dispatch(stageBackup());
+    services.lifecycle.emit("background");
+    services.clock.setLocalTime("2027-01-13T13:00");
+    services.lifecycle.emit("active");
+
+    await expect(store.dispatch(restoreBackup(backup))).rejects.toMatchObject({ reason: "cancelled" });
+    expect(store.getState().data.settings.lockDocuments).toBe(true);
   });
 
   test("a finished backup is not shared after the app has locked again", async () => {

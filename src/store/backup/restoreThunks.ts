@@ -41,6 +41,8 @@ export function restoreBackup(backup: StagedBackup): AppThunk<Promise<void>> {
     );
     const { lastBackupAt } = getState().data.backupStatus;
     try {
+      // The app may have locked again while the confirmation was waiting, and `backup` may turn the lock off.
+      await dispatch(requireUnlock());
       await writer.replace({ ...data, backupStatus: { ...data.backupStatus, lastBackupAt } });
     } catch (error) {
       await dispatch(discardStagedBackup(backup));
