@@ -1,4 +1,5 @@
-import { addDays, getDate, getWeekStart, type LocalDateTime, type Weekday } from "../dates";
+import { addDays, getDate, getWeekStart, type LocalDate, type LocalDateTime, type Weekday } from "../dates";
+import { findPartitionIndex } from "../sortedArrays";
 import { getEffectiveDueAt, type Task } from "./task";
 
 export const TASK_GROUPS = ["overdue", "today", "tomorrow", "thisWeek", "later"] as const;
@@ -10,35 +11,30 @@ export function isOverdue(task: Task, now: LocalDateTime): boolean {
   return task.status === "open" && getEffectiveDueAt(task) < (task.allDay ? getDate(now) : now);
 }
 
-/** Splits the open tasks in one pass, and keeps their order. */
+/** Splits the open tasks, and keeps their order. `tasks` must be sorted by due time, as they are stored. */
 export function groupOpenTasks(
   tasks: readonly Task[],
   now: LocalDateTime,
   firstWeekday: Weekday,
 ): TaskGroups {
-  const today = getDate(now);
-  const tomorrow = addDays(today, 1);
-  const dayAfterTomorrow = addDays(today, 2);
-  const nextWeekStart = addDays(getWeekStart(today, firstWeekday), 7);
-  const groups: TaskGroups = { overdue: [], today: [], tomorrow: [], thisWeek: [], later: [] };
+  const openTasks = tasks.filter((task) => task.status === "open");
+  const findStartIndex = (date: LocalDate): number =>
+    findPartitionIndex(openTasks, (task) => getEffectiveDueAt(task) < date);
 
-  for (const task of tasks) {
-    const dueAt = getEffectiveDueAt(task);
-    if (task.status === "done") {
-      continue;
-    } else if (isOverdue(task, now)) {
-      groups.overdue.push(task);
-    } else if (dueAt < tomorrow) {
-      groups.today.push(task);
-    } else if (dueAt < dayAfterTomorrow) {
-      groups.tomorrow.push(task);
-    } else if (dueAt < nextWeekStart) {
-      groups.thisWeek.push(task);
-    } else {
-      groups.later.push(task);
-    }
-  }
-  return groups;
+  const today = getDate(now);
+  const todayIndex = findStartIndex(today);
+  const tomorrowIndex = findStartIndex(addDays(today, 1));
+  const thisWeekIndex = findStartIndex(addDays(today, 2));
+  const laterIndex = Math.max(thisWeekIndex, findStartIndex(addDays(getWeekStart(today, firstWeekday), 7)));
+  const dueToday = openTasks.slice(todayIndex, tomorrowIndex);
+
+  return {
+    overdue: openTasks.slice(0, todayIndex).concat(dueToday.filter((task) => isOverdue(task, now))),
+    today: dueToday.filter((task) => !isOverdue(task, now)),
+    tomorrow: openTasks.slice(tomorrowIndex, thisWeekIndex),
+    thisWeek: openTasks.slice(thisWeekIndex, laterIndex),
+    later: openTasks.slice(laterIndex),
+  };
 }
 
 const MAX_NEXT_TASKS = 5;
