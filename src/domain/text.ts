@@ -19,7 +19,8 @@ export function normalizeForSearch(text: string): string {
 
 /** Trims `text`, and replaces each run of white space with one space. */
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
+  // The pattern skips single spaces, which would be nearly all the matches of `\s+`.
+  return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
 }
 
 /** Month and weekday names are lower case in most languages, and a heading starts with a capital. */
