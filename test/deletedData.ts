@@ -1,6 +1,6 @@
 import type { AppData } from "../src/domain/appData";
 import type { Instant } from "../src/domain/dates";
-import { moveToRecentlyDeleted, type DeletionTarget } from "../src/domain/deletion";
+import { moveToRecentlyDeleted, type DeletionTarget } from "../src/domain/recentlyDeleted/deletion";
 import { buildData, type DataOverrides } from "./builders";
 
 type PastDeletion = [DeletionTarget["collection"], records: { id: string }[], deletedAt?: Instant];

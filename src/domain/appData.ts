@@ -1,4 +1,4 @@
-import type { BackupStatus } from "./backupStatus";
+import type { BackupStatus } from "./backup/backupStatus";
 import {
   getComparator,
   mapCollections,

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { deletedRecordSchema, type DeletedRecord } from "./deletedRecord";
 import { documentSchema, type PersonalDocument } from "./documents/document";
 import { receiptSchema, type Receipt } from "./receipts/receipt";
+import { deletedRecordSchema, type DeletedRecord } from "./recentlyDeleted/deletedRecord";
 import {
   itemHistoryEntrySchema,
   shoppingItemSchema,

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 
 import { Dialog } from "../components/overlays/Dialog";
 import { useOverlay } from "../components/overlays/OverlayHost";
-import type { DeletionTarget } from "../domain/deletion";
+import type { DeletionTarget } from "../domain/recentlyDeleted/deletion";
 import { useI18n } from "../i18n/I18nContext";
 import { selectSettings } from "../store/core/selectors";
 import { deleteWithUndo } from "../store/core/thunks";

@@ -1,6 +1,6 @@
 import type { Action } from "@reduxjs/toolkit";
 
-import type { DeletionTarget } from "../../src/domain/deletion";
+import type { DeletionTarget } from "../../src/domain/recentlyDeleted/deletion";
 import { confirmBackupSaved, createBackup, dismissBackupReminder } from "../../src/store/backup/backupThunks";
 import { undoChanges, updateSettings } from "../../src/store/core/actions";
 import { showNotice } from "../../src/store/core/noticeState";

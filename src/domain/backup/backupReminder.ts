@@ -1,5 +1,5 @@
-import type { BackupStatus } from "../backupStatus";
 import { DAY_MS, type Instant } from "../dates";
+import type { BackupStatus } from "./backupStatus";
 
 const REMINDER_PERIOD_MS = 30 * DAY_MS;
 

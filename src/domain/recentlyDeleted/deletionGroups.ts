@@ -1,7 +1,7 @@
 import { DAY_MS, type Instant } from "../dates";
-import type { DeletedRecord } from "../deletedRecord";
-import type { DeletionTarget } from "../deletion";
 import type { Module } from "../modes";
+import type { DeletedRecord } from "./deletedRecord";
+import type { DeletionTarget } from "./deletion";
 
 const RETENTION_DAYS = 30;
 

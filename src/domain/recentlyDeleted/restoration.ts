@@ -1,7 +1,7 @@
 import { findRecord, putRecords, removeRecords, type AppData } from "../appData";
 import type { Instant } from "../dates";
-import type { DeletedRecord } from "../deletedRecord";
 import { getNextSortOrder } from "../shopping/shoppingList";
+import type { DeletedRecord } from "./deletedRecord";
 
 export interface Restoration {
   deletionId: string;

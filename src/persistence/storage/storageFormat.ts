@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { backupStatusSchema } from "../../domain/backupStatus";
+import { backupStatusSchema } from "../../domain/backup/backupStatus";
 import { COLLECTION_NAMES } from "../../domain/collections";
 import { settingsSchema } from "../../domain/settings";
 

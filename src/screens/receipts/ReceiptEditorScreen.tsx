@@ -4,7 +4,6 @@ import { Chip, ChipGroup } from "../../components/controls/Chip";
 import { TextField } from "../../components/forms/TextField";
 import { Section } from "../../components/layout/SectionLabel";
 import { AmountField } from "../../components/money/AmountField";
-import { RECEIPT_CATEGORY_ICONS } from "../../components/receipts/categoryIcons";
 import { findRecord } from "../../domain/appData";
 import { RECEIPT_CATEGORIES, type Receipt } from "../../domain/receipts/receipt";
 import { suggestShops } from "../../domain/receipts/shopSuggestions";
@@ -19,6 +18,7 @@ import type { StackScreenProps } from "../../types/routes";
 import { PhotoField } from "../photos/PhotoField";
 import { usePhotoForm } from "../photos/usePhotoForm";
 import { EditorScreen } from "../shared/EditorScreen";
+import { RECEIPT_CATEGORY_ICONS } from "./categoryIcons";
 import { ReceiptDatesCard } from "./ReceiptDatesCard";
 import {
   createEmptyDraft,

@@ -5,7 +5,6 @@ import { ChipRow } from "../../components/controls/ChipRow";
 import { ChoiceSheet } from "../../components/overlays/ChoiceSheet";
 import { useOverlay } from "../../components/overlays/OverlayHost";
 import { MonthSheet } from "../../components/pickers/MonthSheet";
-import { RECEIPT_CATEGORY_ICONS } from "../../components/receipts/categoryIcons";
 import { getCurrencyName } from "../../domain/money/currencies";
 import { sumByCurrency } from "../../domain/money/money";
 import { RECEIPT_CATEGORIES } from "../../domain/receipts/receipt";
@@ -15,6 +14,7 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectToday } from "../../store/core/selectors";
 import { selectDefaultCurrency, selectReceipts } from "../../store/receipts/selectors";
+import { RECEIPT_CATEGORY_ICONS } from "./categoryIcons";
 
 interface ReceiptFilterChipsProps {
   filter: ReceiptFilter;

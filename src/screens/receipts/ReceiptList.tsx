@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { SearchField } from "../../components/forms/SearchField";
 import { GroupedList, type ListSection } from "../../components/lists/GroupedList";
-import { RECEIPT_ROW_INSET, ReceiptRow } from "../../components/receipts/ReceiptRow";
 import { sumByCurrency } from "../../domain/money/money";
 import type { Receipt } from "../../domain/receipts/receipt";
 import { filterReceipts, type ReceiptFilter } from "../../domain/receipts/receiptFilter";
@@ -19,6 +18,7 @@ import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { ExportButton } from "./ExportButton";
 import { ReceiptFilterChips } from "./ReceiptFilterChips";
+import { RECEIPT_ROW_INSET, ReceiptRow } from "./ReceiptRow";
 import { useNewReceiptAction, useOpenReceipt } from "./useReceiptNavigation";
 
 export function ReceiptList({ initialFilter = {} }: { initialFilter?: ReceiptFilter }): ReactNode {

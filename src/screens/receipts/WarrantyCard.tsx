@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { DividedRows } from "../../components/layout/Card";
-import { RECEIPT_ROW_INSET, ReceiptRow } from "../../components/receipts/ReceiptRow";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectToday } from "../../store/core/selectors";
@@ -10,6 +9,7 @@ import { selectEndingWarranties } from "../../store/receipts/selectors";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { HomeCard } from "../shared/HomeCard";
+import { RECEIPT_ROW_INSET, ReceiptRow } from "./ReceiptRow";
 import { useOpenReceipt } from "./useReceiptNavigation";
 
 const MAX_ROW_COUNT = 3;

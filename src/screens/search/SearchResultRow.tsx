@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { ReceiptRow } from "../../components/receipts/ReceiptRow";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { selectToday } from "../../store/core/selectors";
 import { DocumentRow } from "../documents/DocumentRow";
 import { UnlockRow } from "../lock/UnlockRow";
+import { ReceiptRow } from "../receipts/ReceiptRow";
 import { useOpenReceipt } from "../receipts/useReceiptNavigation";
 import { ListSummary } from "../shopping/ListSummary";
 import { CompletedRow } from "../tasks/CompletedRow";

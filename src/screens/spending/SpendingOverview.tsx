@@ -7,8 +7,6 @@ import { Row } from "../../components/lists/Row";
 import { useOverlay } from "../../components/overlays/OverlayHost";
 import { MonthSheet } from "../../components/pickers/MonthSheet";
 import { PeriodStepper } from "../../components/pickers/PeriodStepper";
-import { CurrencySummaryCard } from "../../components/spending/CurrencySummaryCard";
-import { ProgressRow } from "../../components/spending/ProgressRow";
 import { shiftMonth, type YearMonth } from "../../domain/dates";
 import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
@@ -16,7 +14,9 @@ import { useI18n } from "../../i18n/I18nContext";
 import { selectToday } from "../../store/core/selectors";
 import { selectBudgetStatus, selectCurrentMonth, selectMonthSummaries } from "../../store/spending/selectors";
 import { BudgetSheet } from "./BudgetSheet";
+import { CurrencySummaryCard } from "./CurrencySummaryCard";
 import { describeBudget } from "./describeBudget";
+import { ProgressRow } from "./ProgressRow";
 import { RecurringBills } from "./RecurringBills";
 
 export function SpendingOverview(): ReactNode {

@@ -1,5 +1,5 @@
 import { createAction } from "@reduxjs/toolkit";
 
-import type { BackupStatus } from "../../domain/backupStatus";
+import type { BackupStatus } from "../../domain/backup/backupStatus";
 
 export const updateBackupStatus = createAction<Partial<BackupStatus>>("backup/updateStatus");

@@ -2,7 +2,7 @@ import { createAction } from "@reduxjs/toolkit";
 
 import type { AppData } from "../../domain/appData";
 import type { CollectionChange } from "../../domain/changes";
-import type { Deletion } from "../../domain/deletion";
+import type { Deletion } from "../../domain/recentlyDeleted/deletion";
 import type { Settings } from "../../domain/settings";
 import type { LoadFailure } from "../../persistence/storage/DataRepository";
 

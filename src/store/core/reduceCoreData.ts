@@ -2,7 +2,7 @@ import type { Action } from "@reduxjs/toolkit";
 
 import type { AppData } from "../../domain/appData";
 import { revertChange } from "../../domain/changes";
-import { moveToRecentlyDeleted } from "../../domain/deletion";
+import { moveToRecentlyDeleted } from "../../domain/recentlyDeleted/deletion";
 import {
   deleteRecords,
   rollBackData,

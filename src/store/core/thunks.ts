@@ -1,7 +1,7 @@
 import type { Action } from "@reduxjs/toolkit";
 
 import { diffCollections } from "../../domain/changes";
-import type { DeletionTarget } from "../../domain/deletion";
+import type { DeletionTarget } from "../../domain/recentlyDeleted/deletion";
 import type { AppThunk } from "../storeTypes";
 import { deleteRecords, setLoadedData, startFirstRun, startRecovery } from "./actions";
 import { readClock } from "./deviceState";

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "../../components/AppText";
+import { Touchable } from "../../components/controls/Touchable";
+import { ProgressBar } from "../../components/feedback/ProgressBar";
+import { Icon, type IconName } from "../../components/Icon";
+import { IconBadge } from "../../components/IconBadge";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
-import { AppText } from "../AppText";
-import { Touchable } from "../controls/Touchable";
-import { ProgressBar } from "../feedback/ProgressBar";
-import { Icon, type IconName } from "../Icon";
-import { IconBadge } from "../IconBadge";
 
 const BADGE_SIZE = 40;
 /** The divider inset that aligns with the text of a `ProgressRow`. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { instantSchema } from "./dates";
+import { instantSchema } from "../dates";
 
 /** What this phone knows about its backups. It is not part of a backup. */
 export const backupStatusSchema = z.object({

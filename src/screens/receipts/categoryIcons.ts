@@ -1,5 +1,5 @@
+import type { IconName } from "../../components/Icon";
 import type { ReceiptCategory } from "../../domain/receipts/receipt";
-import type { IconName } from "../Icon";
 
 export const RECEIPT_CATEGORY_ICONS: Record<ReceiptCategory, IconName> = {
   food: "restaurant-outline",

@@ -1,17 +1,17 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "../../components/AppText";
+import { Touchable } from "../../components/controls/Touchable";
+import { StatusChip, type StatusChipProps } from "../../components/feedback/StatusChip";
+import { IconBadge } from "../../components/IconBadge";
+import { Thumbnail } from "../../components/photos/Thumbnail";
 import { countDaysBetween, getYear, type LocalDate } from "../../domain/dates";
 import { WARRANTY_REMINDER_DAYS, type Receipt } from "../../domain/receipts/receipt";
 import type { I18n } from "../../i18n/createI18n";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
-import { AppText } from "../AppText";
-import { Touchable } from "../controls/Touchable";
-import { StatusChip, type StatusChipProps } from "../feedback/StatusChip";
-import { IconBadge } from "../IconBadge";
-import { Thumbnail } from "../photos/Thumbnail";
 import { RECEIPT_CATEGORY_ICONS } from "./categoryIcons";
 
 const THUMBNAIL_WIDTH = 44;

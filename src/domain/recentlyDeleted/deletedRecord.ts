@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { instantSchema } from "./dates";
-import { documentSchema } from "./documents/document";
-import { idSchema } from "./fields";
-import { receiptSchema } from "./receipts/receipt";
-import { shoppingItemSchema, shoppingListSchema } from "./shopping/shoppingList";
-import { completionSchema, taskSchema } from "./tasks/task";
+import { instantSchema } from "../dates";
+import { documentSchema } from "../documents/document";
+import { idSchema } from "../fields";
+import { receiptSchema } from "../receipts/receipt";
+import { shoppingItemSchema, shoppingListSchema } from "../shopping/shoppingList";
+import { completionSchema, taskSchema } from "../tasks/task";
 
 const deletionShape = {
   id: idSchema,

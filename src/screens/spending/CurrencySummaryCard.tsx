@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "../../components/AppText";
+import { Card, DividedRows } from "../../components/layout/Card";
+import { MoneyTotal } from "../../components/money/MoneyTotal";
 import type { YearMonth } from "../../domain/dates";
 import type { ReceiptCategory } from "../../domain/receipts/receipt";
 import type { CurrencySummary } from "../../domain/spending/monthSummary";
@@ -8,9 +11,6 @@ import type { I18n } from "../../i18n/createI18n";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
-import { AppText } from "../AppText";
-import { Card, DividedRows } from "../layout/Card";
-import { MoneyTotal } from "../money/MoneyTotal";
 import { RECEIPT_CATEGORY_ICONS } from "../receipts/categoryIcons";
 import { MonthChart } from "./MonthChart";
 import { PROGRESS_ROW_INSET, ProgressRow } from "./ProgressRow";

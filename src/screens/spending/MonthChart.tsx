@@ -2,14 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { AppText } from "../../components/AppText";
+import { Touchable } from "../../components/controls/Touchable";
 import type { YearMonth } from "../../domain/dates";
 import type { MonthTotal } from "../../domain/spending/monthSummary";
 import { capitalizeText } from "../../domain/text";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
-import { AppText } from "../AppText";
-import { Touchable } from "../controls/Touchable";
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;

@@ -1,5 +1,5 @@
-import { putRecords, removeRecords, type AppData } from "./appData";
-import type { Instant } from "./dates";
+import { putRecords, removeRecords, type AppData } from "../appData";
+import type { Instant } from "../dates";
 import type { DeletedRecord } from "./deletedRecord";
 
 export interface DeletionTarget {
