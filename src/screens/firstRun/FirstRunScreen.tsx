@@ -18,11 +18,8 @@ import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import { finishFirstRun } from "../../store/core/finishFirstRun";
 import { SPACING } from "../../theme/tokens";
 import { useRestoreBackup } from "../backup/useRestoreBackup";
-import {
-  createContactDraft,
-  EmergencyContactFields,
-  parseContactDraft,
-} from "../settings/EmergencyContactFields";
+import { createContactDraft, parseContactDraft } from "../settings/contactDraft";
+import { EmergencyContactFields } from "../settings/EmergencyContactFields";
 import { TextSizeControl } from "../settings/TextSizeControl";
 import { Screen } from "../shared/Screen";
 import { ModeCards } from "./ModeCards";

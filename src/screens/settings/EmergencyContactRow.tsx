@@ -9,7 +9,8 @@ import { updateSettings } from "../../store/core/actions";
 import { selectSettings } from "../../store/core/selectors";
 import { commitAction } from "../../store/core/thunks";
 import { FormSheet } from "../shared/FormSheet";
-import { createContactDraft, EmergencyContactFields, parseContactDraft } from "./EmergencyContactFields";
+import { createContactDraft, parseContactDraft } from "./contactDraft";
+import { EmergencyContactFields } from "./EmergencyContactFields";
 
 export function EmergencyContactRow({ isInitiallyOpen }: { isInitiallyOpen: boolean }): ReactNode {
   const { t } = useI18n();

@@ -4,46 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/controls/Button";
 import { TextField } from "../../components/forms/TextField";
 import { useCloseOverlay } from "../../components/overlays/OverlayHost";
-import { parseQuantity } from "../../domain/money/numberInput";
 import type { ItemEdit } from "../../domain/shopping/items";
-import { MAX_ITEM_NAME_LENGTH, MAX_UNIT_LENGTH, type ShoppingItem } from "../../domain/shopping/shoppingList";
-import { collapseWhitespace } from "../../domain/text";
+import type { ShoppingItem } from "../../domain/shopping/shoppingList";
 import { useAppDispatch } from "../../hooks/storeHooks";
-import { hasErrors, useForm, type ParseResult } from "../../hooks/useForm";
-import type { I18n } from "../../i18n/createI18n";
-import { getTextError } from "../../i18n/fieldMessages";
+import { useForm } from "../../hooks/useForm";
 import { useI18n } from "../../i18n/I18nContext";
-import { getNumberError } from "../../i18n/numberMessages";
 import { saveItemEdit } from "../../store/shopping/thunks";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { FormSheet } from "../shared/FormSheet";
-
-type ItemDraft = Record<"name" | "quantity" | "unit", string>;
-
-function parseItemDraft(
-  i18n: I18n,
-  draft: ItemDraft,
-  item: ShoppingItem,
-): ParseResult<ItemDraft, ItemEdit["fields"]> {
-  const { t, language, formatQuantity } = i18n;
-  // A restored quantity may exceed the limits on typed input, and must still save.
-  const isQuantityUnchanged = draft.quantity === formatQuantity(item.quantity);
-  const quantity = isQuantityUnchanged ? { value: item.quantity } : parseQuantity(draft.quantity, language);
-  const errors = {
-    name: getTextError(t, draft.name, {
-      maxLength: MAX_ITEM_NAME_LENGTH,
-      requiredMessage: t("shopping.itemForm.nameRequired"),
-    }),
-    quantity: getNumberError(i18n, quantity),
-    unit: getTextError(t, draft.unit, { maxLength: MAX_UNIT_LENGTH, storedText: item.unit }),
-  };
-  if (quantity.value === undefined || hasErrors(errors)) {
-    return { errors };
-  }
-  const unit = collapseWhitespace(draft.unit) || undefined;
-  return { value: { name: collapseWhitespace(draft.name), quantity: quantity.value, unit } };
-}
+import { type ItemDraft, parseItemDraft } from "./itemDraft";
 
 interface ItemSheetProps {
   item: ShoppingItem;

@@ -5,21 +5,15 @@ import { Hint } from "../../components/feedback/Hint";
 import { AmountField } from "../../components/money/AmountField";
 import { useCloseOverlay } from "../../components/overlays/OverlayHost";
 import type { Money } from "../../domain/money/money";
-import { formatAmountInput, parseAmount } from "../../domain/money/numberInput";
+import { formatAmountInput } from "../../domain/money/numberInput";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
-import { useForm, type ParseResult } from "../../hooks/useForm";
-import type { I18n } from "../../i18n/createI18n";
+import { useForm } from "../../hooks/useForm";
 import { useI18n } from "../../i18n/I18nContext";
-import { getNumberError } from "../../i18n/numberMessages";
 import { updateSettings } from "../../store/core/actions";
 import { commitAction } from "../../store/core/thunks";
 import { selectDefaultCurrency } from "../../store/receipts/selectors";
 import { FormSheet } from "../shared/FormSheet";
-
-interface BudgetDraft {
-  amount: string;
-  currency: string;
-}
+import { type BudgetDraft, parseBudgetDraft } from "./budgetDraft";
 
 export function BudgetSheet({ budget }: { budget?: Money }): ReactNode {
   const dispatch = useAppDispatch();
@@ -61,11 +55,4 @@ export function BudgetSheet({ budget }: { budget?: Money }): ReactNode {
       )}
     </FormSheet>
   );
-}
-
-function parseBudgetDraft({ amount, currency }: BudgetDraft, i18n: I18n): ParseResult<BudgetDraft, Money> {
-  const result = parseAmount(amount, i18n.language, currency);
-  return result.value
-    ? { value: { amountMinor: result.value, currency } }
-    : { errors: { amount: getNumberError(i18n, result) ?? i18n.t("money.errors.zero") } };
 }

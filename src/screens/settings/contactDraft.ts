@@ -1,0 +1,44 @@
+import { toDiallableNumber } from "../../domain/phoneNumbers";
+import type { Settings } from "../../domain/settings";
+import { hasErrors, type ParseResult } from "../../hooks/useForm";
+import type { Translate } from "../../i18n/createTranslate";
+import { getTextError } from "../../i18n/fieldMessages";
+
+const MAX_NAME_LENGTH = 60;
+
+type EmergencyContact = Pick<Settings, "emergencyName" | "emergencyPhone">;
+
+export interface ContactDraft {
+  name: string;
+  phone: string;
+}
+
+export function createContactDraft({
+  emergencyName = "",
+  emergencyPhone = "",
+}: EmergencyContact): ContactDraft {
+  return { name: emergencyName, phone: emergencyPhone };
+}
+
+/** Two empty fields mean no contact. The number is stored as the user wrote it. */
+export function parseContactDraft(
+  t: Translate,
+  draft: ContactDraft,
+): ParseResult<ContactDraft, EmergencyContact> {
+  const name = draft.name.trim();
+  const phone = draft.phone.trim();
+  const errors = {
+    name: getTextError(t, name, { maxLength: MAX_NAME_LENGTH }),
+    phone: getPhoneError(t, name, phone),
+  };
+  return hasErrors(errors)
+    ? { errors }
+    : { value: { emergencyName: name || undefined, emergencyPhone: phone || undefined } };
+}
+
+function getPhoneError(t: Translate, name: string, phone: string): string | undefined {
+  if (phone === "") {
+    return name === "" ? undefined : t("settings.contact.phoneMissing");
+  }
+  return toDiallableNumber(phone) ? undefined : t("settings.contact.phoneUnreadable");
+}
