@@ -14,6 +14,7 @@ export const DOCUMENT_TYPES = [
   "other",
 ] as const;
 export const LEAD_DAYS = [7, 14, 30, 60, 90] as const;
+const DEFAULT_LEAD_DAYS = 30;
 
 export const documentSchema = z.object({
   id: idSchema,
@@ -21,7 +22,7 @@ export const documentSchema = z.object({
   title: z.string().min(1),
   number: z.string().optional(),
   expiresOn: localDateSchema.optional(),
-  leadDays: z.literal(LEAD_DAYS).default(30),
+  leadDays: z.literal(LEAD_DAYS).default(DEFAULT_LEAD_DAYS),
   /** Adds a second reminder on `expiresOn`. */
   remindOnExpiry: z.boolean().optional(),
   photoPath: photoPathSchema.optional(),
@@ -34,3 +35,8 @@ export const documentSchema = z.object({
 // `Document` would shadow the DOM's global type.
 export type PersonalDocument = z.infer<typeof documentSchema>;
 export type DocumentType = PersonalDocument["type"];
+
+/** It is not valid until it has a title. */
+export function createBlankDocument(id: string): PersonalDocument {
+  return { id, notificationId: id, type: "other", title: "", leadDays: DEFAULT_LEAD_DAYS };
+}

@@ -1,4 +1,4 @@
-import type { PersonalDocument } from "../../domain/documents/document";
+import { createBlankDocument, type PersonalDocument } from "../../domain/documents/document";
 import type { Services } from "../../services/services";
 
 /** Returns a document for each stored photo outside `knownPaths`, because a restore drops a photo without a record. */
@@ -10,8 +10,9 @@ export async function createRecoveredDocuments(
   const storedPaths = await photoStorage.listPaths().catch(() => []);
   return storedPaths
     .filter((path) => !knownPaths.has(path))
-    .map((photoPath, index) => {
-      const id = generateId();
-      return { id, notificationId: id, type: "other", title: getTitle(index + 1), leadDays: 30, photoPath };
-    });
+    .map((photoPath, index) => ({
+      ...createBlankDocument(generateId()),
+      title: getTitle(index + 1),
+      photoPath,
+    }));
 }

@@ -14,10 +14,6 @@ export interface DocumentDraft extends Omit<PersonalDocument, "id" | "notificati
   remindOnExpiry: boolean;
 }
 
-export function createBlankDocument(id: string): PersonalDocument {
-  return { id, notificationId: id, type: "other", title: "", leadDays: 30 };
-}
-
 export function createDocumentDraft({ id, notificationId, ...fields }: PersonalDocument): DocumentDraft {
   return {
     ...fields,

@@ -1,10 +1,9 @@
 import { useState } from "react";
 
 import { findRecord } from "../../domain/appData";
-import type { PersonalDocument } from "../../domain/documents/document";
+import { createBlankDocument, type PersonalDocument } from "../../domain/documents/document";
 import { useAppStore } from "../../hooks/storeHooks";
 import { useServices } from "../../services/ServicesContext";
-import { createBlankDocument } from "./documentDraft";
 
 /** Returns the document as it was when the screen opened, so that saving or deleting it does not change the screen. */
 export function useOriginalDocument(documentId: string | undefined): {

@@ -12,8 +12,8 @@ import type { ReceiptFilter } from "../../domain/receipts/receiptFilter";
 import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectToday } from "../../store/core/selectors";
-import { selectDefaultCurrency, selectReceipts } from "../../store/receipts/selectors";
+import { selectDefaultCurrency, selectToday } from "../../store/core/selectors";
+import { selectReceipts } from "../../store/receipts/selectors";
 import { RECEIPT_CATEGORY_ICONS } from "./categoryIcons";
 
 interface ReceiptFilterChipsProps {

@@ -10,8 +10,8 @@ import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useForm } from "../../hooks/useForm";
 import { useI18n } from "../../i18n/I18nContext";
 import { updateSettings } from "../../store/core/actions";
+import { selectDefaultCurrency } from "../../store/core/selectors";
 import { commitAction } from "../../store/core/thunks";
-import { selectDefaultCurrency } from "../../store/receipts/selectors";
 import { FormSheet } from "../shared/FormSheet";
 import { type BudgetDraft, parseBudgetDraft } from "./budgetDraft";
 

@@ -10,8 +10,7 @@ import { sumByCurrency } from "../../domain/money/money";
 import { capitalizeText } from "../../domain/text";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectMode } from "../../store/core/selectors";
-import { selectDefaultCurrency } from "../../store/receipts/selectors";
+import { selectDefaultCurrency, selectMode } from "../../store/core/selectors";
 import {
   selectBudgetStatus,
   selectCurrentMonth,

@@ -9,6 +9,7 @@ import type { RootState } from "../rootReducer";
 
 export const selectSettings = (state: RootState): Settings => state.data.settings;
 export const selectMode = (state: RootState): Mode => state.data.settings.mode;
+export const selectDefaultCurrency = (state: RootState): string => state.data.settings.currency;
 export const selectNow = (state: RootState): ZonedTime => state.device.now;
 export const selectTimeZone = (state: RootState): string => state.device.now.timeZone;
 export const selectToday = (state: RootState): LocalDate => getDate(state.device.now.local);

@@ -8,7 +8,5 @@ import type { RootState } from "../rootReducer";
 
 /** Newest first. */
 export const selectReceipts = (state: RootState): readonly Receipt[] => state.data.receipts;
-export const selectDefaultCurrency = (state: RootState): string => state.data.settings.currency;
-
 export const selectShopIndex = createSelector([selectReceipts], createShopIndex);
 export const selectEndingWarranties = createSelector([selectReceipts, selectToday], listEndingWarranties);

@@ -6,8 +6,8 @@ import { getReceiptsOfMonth } from "../../domain/receipts/receiptMonths";
 import { getBudgetStatus } from "../../domain/spending/budget";
 import { summarizeMonth } from "../../domain/spending/monthSummary";
 import { sumRecurringBills } from "../../domain/spending/recurringBills";
-import { selectToday } from "../core/selectors";
-import { selectDefaultCurrency, selectReceipts } from "../receipts/selectors";
+import { selectDefaultCurrency, selectToday } from "../core/selectors";
+import { selectReceipts } from "../receipts/selectors";
 import type { RootState } from "../rootReducer";
 import { selectTasks } from "../tasks/selectors";
 
