@@ -1,9 +1,11 @@
 import { createEmptyData, putRecords, type AppData } from "../src/domain/appData";
 import { COLLECTION_NAMES, type Collections } from "../src/domain/collections";
+import { addDays } from "../src/domain/dates";
 import type { PersonalDocument } from "../src/domain/documents/document";
 import type { Receipt } from "../src/domain/receipts/receipt";
 import { createDefaultSettings, type Settings } from "../src/domain/settings";
 import type { ShoppingItem, ShoppingList } from "../src/domain/shopping/shoppingList";
+import type { OccurrenceReference } from "../src/domain/tasks/completion";
 import type { Completion, Task } from "../src/domain/tasks/task";
 
 const CREATED_AT = "2027-01-01T08:00:00.000Z";
@@ -29,6 +31,17 @@ export function buildTask({ id = createId(), ...overrides }: Partial<Task> = {})
     updatedAt: CREATED_AT,
     ...overrides,
   };
+}
+
+/** Builds one task a day, at 10:00. */
+export function buildTaskSeries(taskCount: number, startDate = "2027-01-14"): Task[] {
+  return Array.from({ length: taskCount }, (_, index) =>
+    buildTask({ dueAt: `${addDays(startDate, index)}T10:00` }),
+  );
+}
+
+export function getOccurrence({ id, dueAt }: Task): OccurrenceReference {
+  return { taskId: id, dueAt };
 }
 
 export function buildCompletion(overrides: Partial<Completion> & { taskId: string }): Completion {

@@ -5,6 +5,7 @@ import { createI18n } from "../src/i18n/createI18n";
 import { planNotifications } from "../src/reminders/plan";
 import { readClock } from "../src/store/core/deviceState";
 import type { FakeServices } from "./fakes/createFakeServices";
+import type { FakeNotifier } from "./fakes/FakeNotifier";
 
 /** Returns the wall-clock times of the pending notifications, earliest first. */
 export function listPendingTimes({ notifier, clock }: FakeServices): LocalDateTime[] {
@@ -26,4 +27,11 @@ export function expectNotificationsToMatch(services: FakeServices, data: AppData
     Object.fromEntries(notifications.map((notification) => [notification.id, notification]));
 
   expect(indexById(notifier.getPending())).toEqual(indexById(plan));
+}
+
+/** Returns the names of the calls that changed the pending requests, oldest first. */
+export function listWrites(notifier: FakeNotifier): string[] {
+  return notifier.calls
+    .map(({ method }) => method)
+    .filter((method) => ["schedule", "cancel", "cancelAll"].includes(method));
 }

@@ -80,3 +80,7 @@ export async function submitText(label: AccessibleName, text: string): Promise<v
   fireEvent(screen.getByLabelText(label), "submitEditing");
   await advanceTimers();
 }
+
+export function listHeadings(): string[] {
+  return screen.getAllByRole("heading").map((heading) => heading.props.children);
+}

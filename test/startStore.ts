@@ -3,6 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { createAppStore, type AppStore } from "../src/store/createAppStore";
 import { startApp } from "../src/store/startApp";
 import type { FakeServices } from "./fakes/createFakeServices";
+import { createInstall, type InstallOptions } from "./storedData";
 
 const stopFunctions: (() => void)[] = [];
 
@@ -21,4 +22,27 @@ export async function startStore(services: FakeServices): Promise<AppStore> {
   stopFunctions.push(store.dispatch(startApp()));
   await flushPromises();
   return store;
+}
+
+export interface RunningApp {
+  store: AppStore;
+  services: FakeServices;
+}
+
+export async function launchStore(services: FakeServices): Promise<RunningApp> {
+  return { services, store: await startStore(services) };
+}
+
+/** Stores `options.data` on a new fake device, and starts the store on it. */
+export async function startInstall(options?: InstallOptions): Promise<RunningApp> {
+  return launchStore(await createInstall(options));
+}
+
+export function restartStore({ services }: RunningApp): Promise<RunningApp> {
+  return launchStore(services.restart());
+}
+
+export async function enterForeground({ lifecycle }: FakeServices): Promise<void> {
+  lifecycle.emit("active");
+  await flushPromises();
 }

@@ -14,43 +14,44 @@ import { createReminderContext } from "./reminder";
 
 const i18n = createI18n("en", { languageCodes: ["en"], firstWeekday: 1 });
 
-const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const makeOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
 
 function createScenarios(start, timeZone) {
   const timestamp = toTimestamp(start, timeZone);
-  const dateTimes = (maxDays) =>
+  const createDateTimeArbitrary = (maxDays) =>
     fc
       .oneof(fc.integer({ min: -8, max: 8 }), fc.integer({ min: -20 * 48, max: maxDays * 48 }))
       .map((halfHourCount) => addMinutes(start, 30 * halfHourCount));
   const tasks = fc.record({
-    dueAt: dateTimes(40),
+    dueAt: createDateTimeArbitrary(40),
     allDay: fc.boolean(),
     category: fc.constantFrom("medicine", "bill"),
     repeat: fc.oneof(fc.constant("none"), fc.constantFrom(...REPEATS)),
-    repeatUntil: optional(dateTimes(40).map(getDate)),
+    repeatUntil: makeOptional(createDateTimeArbitrary(40).map(getDate)),
     status: fc.constantFrom("open", "open", "done"),
-    earlyReminderMinutes: optional(fc.constantFrom(...EARLY_REMINDER_MINUTES)),
+    earlyReminderMinutes: makeOptional(fc.constantFrom(...EARLY_REMINDER_MINUTES)),
     remindAgain: fc.boolean(),
-    snoozedUntil: optional(
+    snoozedUntil: makeOptional(
       fc
         .integer({ min: -30, max: 15 })
         .map((minutes) => new Date(timestamp + minutes * MINUTE_MS).toISOString()),
     ),
   });
-  const dates = optional(dateTimes(150).map(getDate));
+  const dates = makeOptional(createDateTimeArbitrary(150).map(getDate));
   const documents = fc.record({
     expiresOn: dates,
     leadDays: fc.constantFrom(...LEAD_DAYS),
     remindOnExpiry: fc.boolean(),
   });
   const receipts = fc.record({ warrantyUntil: dates, remindBeforeWarrantyEnds: fc.boolean() });
-  const listOf = (arbitrary, build, maxLength) => fc.array(arbitrary.map(build), { maxLength, size: "max" });
+  const createListArbitrary = (arbitrary, build, maxLength) =>
+    fc.array(arbitrary.map(build), { maxLength, size: "max" });
   return fc.record({
     data: fc
       .record({
-        tasks: listOf(tasks, buildTask, 25),
-        documents: listOf(documents, buildDocument, 10),
-        receipts: listOf(receipts, buildReceipt, 10),
+        tasks: createListArbitrary(tasks, buildTask, 25),
+        documents: createListArbitrary(documents, buildDocument, 10),
+        receipts: createListArbitrary(receipts, buildReceipt, 10),
       })
       .map(buildData),
     now: fc.constant(toZonedTime(timestamp, timeZone)),
@@ -65,9 +66,9 @@ const scenarios = fc.oneof(
   createScenarios("2027-11-07T01:30", "America/New_York"),
 );
 
-const plan = ({ data, now, limit }) => planNotifications(data, now, limit, i18n);
+const createPlan = ({ data, now, limit }) => planNotifications(data, now, limit, i18n);
 const isOpenApp = ({ id }) => id === OPEN_APP_NOTIFICATION_ID;
-const byFireAt = (first, second) => first.fireAt - second.fireAt;
+const compareFireAt = (first, second) => first.fireAt - second.fireAt;
 
 /** Lists the reminders of every record, without the plan's shortcuts. */
 function listRemindersByRecord({ data, now, limit }) {
@@ -85,7 +86,7 @@ function listRemindersByRecord({ data, now, limit }) {
 test("a plan is within the limit, in the future, and has no identifier twice", () => {
   fc.assert(
     fc.property(scenarios, (scenario) => {
-      const notifications = plan(scenario);
+      const notifications = createPlan(scenario);
 
       expect(notifications.length).toBeLessThanOrEqual(scenario.limit);
       expect(notifications.filter(({ fireAt }) => fireAt <= Date.parse(scenario.now.instant))).toEqual([]);
@@ -97,14 +98,14 @@ test("a plan is within the limit, in the future, and has no identifier twice", (
 test("no reminder is left out before the request to open the app", () => {
   fc.assert(
     fc.property(scenariosWithoutClockChange, (scenario) => {
-      const notifications = plan(scenario);
+      const notifications = createPlan(scenario);
       const plannedIds = new Set(notifications.map(({ id }) => id));
 
       const omitted = listRemindersByRecord(scenario)
         .flat()
         .filter(({ id }) => !plannedIds.has(id));
 
-      expect(notifications.find(isOpenApp)?.fireAt).toBe(omitted.sort(byFireAt)[0]?.fireAt);
+      expect(notifications.find(isOpenApp)?.fireAt).toBe(omitted.sort(compareFireAt)[0]?.fireAt);
     }),
   );
 });
@@ -112,11 +113,11 @@ test("no reminder is left out before the request to open the app", () => {
 test("the nearest records, up to half of the limit, each have a slot", () => {
   fc.assert(
     fc.property(scenariosWithoutClockChange, (scenario) => {
-      const plannedIds = new Set(plan(scenario).map(({ id }) => id));
+      const plannedIds = new Set(createPlan(scenario).map(({ id }) => id));
       const firstReminders = listRemindersByRecord(scenario).flatMap((reminders) => reminders.slice(0, 1));
       const getNearestTimes = (reminders) =>
         reminders
-          .sort(byFireAt)
+          .sort(compareFireAt)
           .slice(0, Math.floor(scenario.limit / 2))
           .map(({ fireAt }) => fireAt);
 
@@ -130,7 +131,7 @@ test("the nearest records, up to half of the limit, each have a slot", () => {
 test("a planned notification still applies when it fires, so it is not dismissed", () => {
   fc.assert(
     fc.property(scenarios, (scenario) => {
-      const ids = plan(scenario)
+      const ids = createPlan(scenario)
         .filter((notification) => !isOpenApp(notification))
         .map(({ id }) => id);
 

@@ -1,5 +1,4 @@
-import { buildData, buildDocument, buildReceipt, buildTask } from "../../test/builders";
-import { addDays } from "../domain/dates";
+import { buildData, buildDocument, buildReceipt, buildTask, buildTaskSeries } from "../../test/builders";
 import { toLocalDateTime, toTimestamp, toZonedTime } from "../domain/timeZones";
 import { createI18n } from "../i18n/createI18n";
 import { planNotifications } from "./plan";
@@ -13,12 +12,12 @@ const i18n = createI18n("en", {
 });
 
 /** `now` is a wall-clock time, or an instant when it ends in Z. */
-function plan(data, { now = "2027-01-13T12:00", limit = 60 } = {}) {
+function createPlan(data, { now = "2027-01-13T12:00", limit = 60 } = {}) {
   const timestamp = now.endsWith("Z") ? Date.parse(now) : toTimestamp(now, TIME_ZONE);
   return planNotifications(buildData(data), toZonedTime(timestamp, TIME_ZONE), limit, i18n);
 }
 
-const planTask = (task, options?) => plan({ tasks: [buildTask(task)] }, options);
+const planTask = (task, options?) => createPlan({ tasks: [buildTask(task)] }, options);
 const getTimes = (notifications) => notifications.map(({ fireAt }) => toLocalDateTime(fireAt, TIME_ZONE));
 const getInstants = (notifications) =>
   notifications.map(({ fireAt }) => new Date(fireAt).toISOString().slice(0, 16));
@@ -66,7 +65,7 @@ describe("task times", () => {
   test("an all-day task reminds at defaultReminderTime", () => {
     const tasks = [buildTask({ allDay: true, dueAt: "2027-01-13T00:00" })];
 
-    expect(getTimes(plan({ tasks, settings: { defaultReminderTime: "18:30" } }))).toEqual([
+    expect(getTimes(createPlan({ tasks, settings: { defaultReminderTime: "18:30" } }))).toEqual([
       "2027-01-13T18:30",
     ]);
   });
@@ -134,7 +133,7 @@ describe("documents and warranties", () => {
   ])("the document %j reminds at %j, whatever defaultReminderTime is", (document, expected) => {
     const settings = { defaultReminderTime: "18:30" };
 
-    expect(getTimes(plan({ documents: [buildDocument(document)], settings }))).toEqual(expected);
+    expect(getTimes(createPlan({ documents: [buildDocument(document)], settings }))).toEqual(expected);
   });
 
   test("only a warranty with its switch on reminds, 30 days ahead", () => {
@@ -143,7 +142,7 @@ describe("documents and warranties", () => {
       buildReceipt({ warrantyUntil: "2027-04-01" }),
     ];
 
-    expect(getTimes(plan({ receipts }))).toEqual(["2027-01-30T09:00"]);
+    expect(getTimes(createPlan({ receipts }))).toEqual(["2027-01-30T09:00"]);
   });
 });
 
@@ -158,7 +157,7 @@ describe("content", () => {
   });
 
   test("no notification holds a document number or a note", () => {
-    const notifications = plan({
+    const notifications = createPlan({
       tasks: [buildTask({ notes: "SECRET", earlyReminderMinutes: 60, remindAgain: true })],
       documents: [
         buildDocument({ expiresOn: "2027-03-01", remindOnExpiry: true, number: "SECRET", note: "SECRET" }),
@@ -175,7 +174,7 @@ describe("content", () => {
   test("a locked document is neither named nor dated", () => {
     const documents = [buildDocument({ title: "Passport", expiresOn: "2027-03-01" })];
 
-    expect(plan({ documents, settings: { lockDocuments: true } })[0].payload).toMatchObject({
+    expect(createPlan({ documents, settings: { lockDocuments: true } })[0].payload).toMatchObject({
       title: "A document needs a look",
       body: "Open Nidelo to see which one.",
     });
@@ -219,41 +218,36 @@ describe("medicine", () => {
 });
 
 describe("slots", () => {
-  const buildOneOffTasks = (count) =>
-    Array.from({ length: count }, (_, index) =>
-      buildTask({ dueAt: `${addDays("2027-01-14", index)}T10:00` }),
-    );
-
   test.each([60, 200])("a daily task cannot crowd a passport out of %d slots", (limit) => {
     const data = {
       tasks: [buildTask({ repeat: "daily" })],
       documents: [buildDocument({ expiresOn: "2035-06-01" })],
     };
 
-    const notifications = plan(data, { limit });
+    const notifications = createPlan(data, { limit });
 
     expect(notifications).toHaveLength(limit);
     expect(notifications.at(-1).payload.title).toBe("Passport");
   });
 
   test("reminders that fit exactly need no request to open the app", () => {
-    expect(plan({ tasks: buildOneOffTasks(60) }).map(({ id }) => id)).not.toContain("open-app");
+    expect(createPlan({ tasks: buildTaskSeries(60) }).map(({ id }) => id)).not.toContain("open-app");
   });
 
   test("the request to open the app fires at the time of the first omitted reminder", () => {
-    const tasks = buildOneOffTasks(61);
+    const tasks = buildTaskSeries(61);
 
-    expect(plan({ tasks }).at(-1)).toMatchObject({
+    expect(createPlan({ tasks }).at(-1)).toMatchObject({
       id: "open-app",
       fireAt: toTimestamp(tasks[59].dueAt, TIME_ZONE),
     });
   });
 
   test("10,000 tasks cost time-zone conversions for little more than the chosen notifications", () => {
-    const tasks = buildOneOffTasks(10_000);
+    const tasks = buildTaskSeries(10_000);
     const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, "formatToParts");
 
-    plan({ tasks });
+    createPlan({ tasks });
 
     expect(formatToParts.mock.calls.length).toBeLessThan(5 * 60);
     formatToParts.mockRestore();

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, pressButton, renderApp } from "../renderApp";
-import { getTaskRow, pickDate, startFirstTask } from "../taskControls";
+import { listHeadings, openTab, pressButton, renderApp } from "../renderApp";
+import { getTaskRow, pickDate, startFirstTask } from "../steps/tasks";
 
 test("a task due yesterday is under Overdue, and Home counts it", async () => {
   await renderApp({ now: "2027-01-13T12:00" });
@@ -9,10 +9,7 @@ test("a task due yesterday is under Overdue, and Home counts it", async () => {
   await pickDate(/^Date,/, "2027-01-12");
   await pressButton("Save task");
 
-  expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual([
-    "Tasks",
-    "Overdue",
-  ]);
+  expect(listHeadings()).toEqual(["Tasks", "Overdue"]);
   expect(getTaskRow("Return the books")).toHaveAccessibleName(/Yesterday/);
 
   await openTab("Home");

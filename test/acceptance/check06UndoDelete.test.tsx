@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildTask } from "../builders";
 import { advanceTimers, openTab, pressButton, renderApp } from "../renderApp";
-import { getTaskRow, runRowAction } from "../taskControls";
+import { getTaskRow, runRowAction } from "../steps/tasks";
 
 test("Undo within 5 seconds brings back a deleted task and its reminder", async () => {
   const { notifier } = await renderApp({ data: { tasks: [buildTask({ title: "Dentist" })] } });

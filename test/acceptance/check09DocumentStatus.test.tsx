@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { enterExpiryDate, openDocument, openNewPassport } from "../documentSteps";
 import { pressButton, renderApp } from "../renderApp";
+import { enterExpiryDate, openDocument, openNewPassport } from "../steps/documents";
 
 test("a document expires soon at 20 days with a 30-day lead, and is valid at 200 days", async () => {
   await renderApp({ now: "2027-01-13T12:00" });

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { encodePhoto } from "../backupFiles";
-import { shareStartedBackup } from "../backupScreens";
 import { buildReceipt, buildTask } from "../builders";
 import { pressButton, renderApp, terminateApp } from "../renderApp";
+import { shareStartedBackup } from "../steps/backup";
 import { readStoredData } from "../storedData";
 
 const PHOTO = encodePhoto("a receipt photo");

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { shareStartedBackup } from "../backupScreens";
 import { openTab, pressButton, pressControl, renderApp, submitText, typeText } from "../renderApp";
+import { shareStartedBackup } from "../steps/backup";
 import { readStoredData } from "../storedData";
 
 const NETWORK_APIS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];

@@ -20,8 +20,16 @@ import {
   snoozeTask,
 } from "../../src/store/tasks/rescheduleThunks";
 import { buildBackupText, encodePhoto, restoreFile } from "../backupFiles";
-import { buildCompletion, buildDocument, buildItem, buildList, buildReceipt, buildTask } from "../builders";
-import type { RunningApp } from "./invariants";
+import {
+  buildCompletion,
+  buildDocument,
+  buildItem,
+  buildList,
+  buildReceipt,
+  buildTask,
+  getOccurrence,
+} from "../builders";
+import type { RunningApp } from "../startStore";
 
 // The clock is at 13 January 2027, 12:00. The repeats end soon, which keeps each notification plan short.
 const overdueTask = buildTask({ dueAt: "2027-01-12T15:00" });
@@ -88,7 +96,6 @@ const runThunk =
 const commit = (action: Action): Step => runThunk(commitAction(action));
 const remove = (collection: DeletionTarget["collection"], { id }): Step =>
   runThunk(deleteWithUndo({ collection, ids: [id] }, "Deleted"));
-const getOccurrence = ({ id, dueAt }) => ({ taskId: id, dueAt });
 const getDeletionId = (store) => store.getState().data.deletedRecords[0].deletionId;
 const undo: Step = ({ store }) => store.dispatch(undoChanges(store.getState().notice.content.changes));
 

@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { BACKUP_COLLECTION_NAMES } from "../../src/domain/backup/backupContents";
 import { buildBackupText, encodePhoto, inlinePhotos, readFixture, restoreFile } from "../backupFiles";
 import { buildReceipt, buildTask } from "../builders";
-import { flushPromises } from "../startStore";
+import { flushPromises, launchStore } from "../startStore";
 import { createInstall } from "../storedData";
-import { expectInvariants, expectNoStrayFiles, launchStore } from "./invariants";
+import { expectInvariants, expectNoStrayFiles } from "./invariants";
 
 const CONTENT_REASONS = [
   "notBackup",

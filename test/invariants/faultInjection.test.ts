@@ -2,10 +2,10 @@ import { collectPhotoPaths } from "../../src/domain/photoReferences";
 import { createBackup } from "../../src/store/backup/backupThunks";
 import { encodePhoto, exportBackupText, getBackedUpData, inlinePhotos, restoreFile } from "../backupFiles";
 import { buildData } from "../builders";
-import { flushPromises } from "../startStore";
+import { flushPromises, launchStore, restartStore } from "../startStore";
 import { createInstall } from "../storedData";
 import { BACKUP_TEXT, CHANGES, INITIAL_DATA } from "./changes";
-import { expectInvariants, expectNoStrayFiles, launchStore, restartStore } from "./invariants";
+import { expectInvariants, expectNoStrayFiles } from "./invariants";
 
 /** Launches an install whose next storage or file operation is number 1. */
 async function prepareApp(platform, { prepare, data = INITIAL_DATA } = {}) {

@@ -3,8 +3,8 @@ import { COLLECTION_NAMES, COLLECTIONS } from "../../src/domain/collections";
 import { settingsSchema } from "../../src/domain/settings";
 import { exportBackupText, getBackedUpData, readFixture, restoreFile } from "../backupFiles";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { launchStore } from "../startStore";
 import { readStoredData } from "../storedData";
-import { launchStore } from "./invariants";
 
 // The fixtures are what released versions have written. Never edit one: add another beside it.
 const backupText = readFixture("backup-v1.json");

@@ -13,9 +13,10 @@ import { putTasks } from "../../src/store/tasks/actions";
 import { completeTask } from "../../src/store/tasks/completionThunks";
 import { moveTaskToTomorrow, skipTasks, snoozeTask } from "../../src/store/tasks/rescheduleThunks";
 import { encodePhoto, exportBackupText, restoreFile } from "../backupFiles";
-import { buildDocument, buildReceipt, buildTask } from "../builders";
+import { buildDocument, buildReceipt, buildTask, getOccurrence } from "../builders";
+import { restartStore, type RunningApp } from "../startStore";
 import { saveWithPhoto } from "./changes";
-import { expectNoStrayFiles, restartStore, type RunningApp } from "./invariants";
+import { expectNoStrayFiles } from "./invariants";
 import { getNextDailyDueAt, type Model, type ModelRecord, type TaskProgress } from "./model";
 
 /** Acts on the model and on the app. `choice` picks a record or a value. A command that does not apply does nothing. */
@@ -27,8 +28,6 @@ function pickEntry<Entry>(entries: Iterable<Entry>, choice: number): Entry | und
 }
 
 const getNow = ({ services }: RunningApp) => readClock(services.clock).local;
-const getOccurrence = ({ id, dueAt }) => ({ taskId: id, dueAt });
-
 function updateRecord(model: Model, id: string, changes: Partial<ModelRecord>): void {
   model.records.set(id, { ...model.records.get(id), ...changes });
 }

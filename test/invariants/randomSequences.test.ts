@@ -1,9 +1,8 @@
 import fc from "fast-check";
 
 import { toTimestamp, toLocalDateTime } from "../../src/domain/timeZones";
-import { flushPromises } from "../startStore";
-import { createInstall } from "../storedData";
-import { expectInvariants, launchStore } from "./invariants";
+import { flushPromises, startInstall } from "../startStore";
+import { expectInvariants } from "./invariants";
 import { getNextDailyDueAt, toModelRecords } from "./model";
 import { COMMANDS } from "./modelCommands";
 
@@ -47,7 +46,7 @@ test.each(["ios", "android"])(
   async (platform) => {
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
       const model = { records: new Map(), deletions: new Map() };
-      const app = await launchStore(await createInstall({ platform, timeZone: TIME_ZONE }));
+      const app = await startInstall({ platform, timeZone: TIME_ZONE });
 
       for (const [name, choice] of steps) {
         await COMMANDS[name](model, app, choice);

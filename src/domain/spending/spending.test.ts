@@ -6,11 +6,11 @@ import { getBudgetStatus } from "./budget";
 import { summarizeMonth } from "./monthSummary";
 import { sumRecurringBills } from "./recurringBills";
 
-function euros(amountMinor) {
+function buildEuros(amountMinor) {
   return { amountMinor, currency: "EUR" };
 }
 
-function summarize(receipts, month = "2027-03") {
+function summarizeReceipts(receipts, month = "2027-03") {
   return summarizeMonth(buildData({ receipts }).receipts, month, "2027-03", "EUR");
 }
 
@@ -18,18 +18,18 @@ describe("summarizeMonth", () => {
   test("lists the default currency first", () => {
     const receipts = ["USD", "EUR", "CHF"].map((currency) => buildReceipt({ currency, date: "2027-03-01" }));
 
-    expect(summarize(receipts).map(({ total }) => total.currency)).toEqual(["EUR", "CHF", "USD"]);
+    expect(summarizeReceipts(receipts).map(({ total }) => total.currency)).toEqual(["EUR", "CHF", "USD"]);
   });
 
   test("lists the largest category first", () => {
-    const [summary] = summarize([
+    const [summary] = summarizeReceipts([
       buildReceipt({ date: "2027-03-01", category: "food", amountMinor: 100 }),
       buildReceipt({ date: "2027-03-31", category: "health", amountMinor: 300 }),
     ]);
 
     expect(summary.categories).toEqual([
-      { category: "health", total: euros(300) },
-      { category: "food", total: euros(100) },
+      { category: "health", total: buildEuros(300) },
+      { category: "food", total: buildEuros(100) },
     ]);
   });
 
@@ -40,7 +40,10 @@ describe("summarizeMonth", () => {
       buildReceipt({ date: "2026-12-31", currency: "USD" }),
     ];
 
-    expect(summarize(receipts, "2027-01")[0].previousMonth).toEqual({ month: "2026-12", total: euros(700) });
+    expect(summarizeReceipts(receipts, "2027-01")[0].previousMonth).toEqual({
+      month: "2026-12",
+      total: buildEuros(700),
+    });
   });
 
   test.each([
@@ -49,7 +52,7 @@ describe("summarizeMonth", () => {
     ["2026-09", "2026-04", "2026-09"],
     ["2027-04", "2027-04", "2027-09"],
   ])("in March 2027, the chart of %s runs from %s to %s", (month, firstMonth, lastMonth) => {
-    const [{ chartMonths }] = summarize([buildReceipt({ date: `${month}-01` })], month);
+    const [{ chartMonths }] = summarizeReceipts([buildReceipt({ date: `${month}-01` })], month);
 
     expect([chartMonths[0].month, chartMonths[5].month]).toEqual([firstMonth, lastMonth]);
   });
@@ -64,7 +67,7 @@ describe("summarizeMonth", () => {
     const sumAmounts = (amounts) => amounts.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
     fc.assert(
       fc.property(fc.array(receiptArbitrary), (fields) => {
-        for (const { total, categories } of summarize(fields.map(buildReceipt))) {
+        for (const { total, categories } of summarizeReceipts(fields.map(buildReceipt))) {
           const expected = sumAmounts(
             fields.filter(({ date, currency }) => date.startsWith("2027-03") && currency === total.currency),
           );
@@ -84,21 +87,25 @@ describe("getBudgetStatus", () => {
   ])(
     "spending %d of 1000 gives isExceeded %s and a difference of %d",
     (amountMinor, isExceeded, difference) => {
-      expect(getBudgetStatus(euros(1000), [buildReceipt({ amountMinor })])).toMatchObject({
+      expect(getBudgetStatus(buildEuros(1000), [buildReceipt({ amountMinor })])).toMatchObject({
         isExceeded,
-        difference: euros(difference),
+        difference: buildEuros(difference),
       });
     },
   );
 
   test("ignores other currencies", () => {
-    expect(getBudgetStatus(euros(1000), [buildReceipt({ currency: "USD" })]).spentFraction).toBe(0);
+    expect(getBudgetStatus(buildEuros(1000), [buildReceipt({ currency: "USD" })]).spentFraction).toBe(0);
   });
 });
 
 describe("sumRecurringBills", () => {
   const sumBill = (fields) =>
-    sumRecurringBills([buildTask({ category: "bill", cost: euros(1200), ...fields })], "2027-01-13", "EUR");
+    sumRecurringBills(
+      [buildTask({ category: "bill", cost: buildEuros(1200), ...fields })],
+      "2027-01-13",
+      "EUR",
+    );
 
   test.each([
     [{ repeat: "monthly" }, 1200],
@@ -108,7 +115,7 @@ describe("sumRecurringBills", () => {
     [{ repeat: "weekly", repeatWeekdays: [1, 4] }, 10400],
     [{ repeat: "daily", repeatInterval: 7 }, 5214],
   ])("12.00 with the rule %j is %d minor units a month", (fields, expected) => {
-    expect(sumBill(fields)).toEqual([{ monthlyCost: euros(expected), billCount: 1 }]);
+    expect(sumBill(fields)).toEqual([{ monthlyCost: buildEuros(expected), billCount: 1 }]);
   });
 
   test.each([

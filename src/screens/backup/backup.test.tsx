@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { buildBackupText, encodePhoto } from "../../../test/backupFiles";
-import { shareStartedBackup } from "../../../test/backupScreens";
 import { buildData, buildReceipt, buildTask } from "../../../test/builders";
 import { advanceTimers, launchApp, pressButton, renderApp } from "../../../test/renderApp";
+import { shareStartedBackup } from "../../../test/steps/backup";
 import { createInstall, readStoredData } from "../../../test/storedData";
 import { getPageKey, INDEX_KEY } from "../../persistence/storage/storageFormat";
 

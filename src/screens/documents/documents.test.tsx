@@ -1,15 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildDocument } from "../../../test/builders";
-import {
-  enterExpiryDate,
-  isEditorOpen,
-  openDocument,
-  openNewPassport,
-  renderWithDocument,
-  STORED_PHOTO,
-} from "../../../test/documentSteps";
-import type { FakeServices } from "../../../test/fakes/createFakeServices";
+import { listPendingTimes } from "../../../test/notifications";
 import {
   openTab,
   pressButton,
@@ -18,12 +10,15 @@ import {
   setLocalTime,
   typeText,
 } from "../../../test/renderApp";
+import {
+  enterExpiryDate,
+  isEditorOpen,
+  openDocument,
+  openNewPassport,
+  renderWithDocument,
+  STORED_PHOTO,
+} from "../../../test/steps/documents";
 import { readStoredData } from "../../../test/storedData";
-import { toLocalDateTime } from "../../domain/timeZones";
-
-function listReminderTimes({ notifier, clock }: FakeServices) {
-  return notifier.getPending().map(({ fireAt }) => toLocalDateTime(fireAt, clock.getTimeZone()));
-}
 
 function listDocumentNames() {
   return screen
@@ -111,7 +106,7 @@ describe("editor", () => {
     await pressControl("radio", "7 days before");
     await pressButton("Save document");
 
-    expect(listReminderTimes(services)).toEqual(["2037-01-06T09:00"]);
+    expect(listPendingTimes(services)).toEqual(["2037-01-06T09:00"]);
   });
 
   test("the expiry-day switch adds a second reminder", async () => {
@@ -122,7 +117,7 @@ describe("editor", () => {
     await pressControl("switch", "Also remind me on the expiry day");
     await pressButton("Save document");
 
-    expect(listReminderTimes(services)).toEqual(["2027-01-30T09:00", "2027-03-01T09:00"]);
+    expect(listPendingTimes(services)).toEqual(["2027-01-30T09:00", "2027-03-01T09:00"]);
   });
 
   test("a photo of the back is stored beside the front", async () => {
@@ -167,7 +162,7 @@ describe("renewal", () => {
       { ...passport, number: "NEW00002", expiresOn: "2037-01-20", photoPath },
     ]);
     expect([...services.photoStorage.files.values()]).toEqual([base64]);
-    expect(listReminderTimes(services)).toEqual(["2037-01-06T09:00"]);
+    expect(listPendingTimes(services)).toEqual(["2037-01-06T09:00"]);
   });
 
   test("a new date alone keeps everything else, and returns to the list", async () => {

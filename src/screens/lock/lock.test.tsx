@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
 import { buildDocument } from "../../../test/builders";
-import { isEditorOpen, openDocument, renderWithDocument } from "../../../test/documentSteps";
 import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import {
   launchApp,
@@ -14,20 +13,21 @@ import {
   terminateApp,
   typeText,
 } from "../../../test/renderApp";
+import { isEditorOpen, openDocument, renderWithDocument } from "../../../test/steps/documents";
 import { readStoredData } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 
 const PASSPORT = buildDocument({ expiresOn: "2027-02-01", leadDays: 14, photoPath: "photos/front.jpg" });
 const POLICY = buildDocument({ title: "Car policy", expiresOn: "2027-01-01" });
 
-async function unlock(services: FakeServices) {
+async function pressUnlock(services: FakeServices) {
   services.deviceLock.queueResult("succeeded");
   await pressButton(/^Unlock/);
 }
 
 async function openUnlockedEditor() {
   const services = await renderWithDocument(PASSPORT, { lockDocuments: true });
-  await unlock(services);
+  await pressUnlock(services);
   await openDocument("Passport");
   return services;
 }
@@ -87,7 +87,7 @@ describe("cover", () => {
   test("unlocking on Home shows the documents", async () => {
     const services = await renderWithDocument(POLICY, { lockDocuments: true });
 
-    await unlock(services);
+    await pressUnlock(services);
 
     expect(screen.getByText("Car policy")).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe("cover", () => {
 
     await launchApp(services);
     expect(isEditorOpen()).toBe(false);
-    await unlock(services);
+    await pressUnlock(services);
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Passport");
   });
@@ -112,7 +112,7 @@ describe("cover", () => {
 
     await runDeviceEvent(() => leaveAppFor(services, 2));
     expect(screen.queryByLabelText("Note")).toBeNull();
-    await unlock(services);
+    await pressUnlock(services);
 
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Half a sent");
   });

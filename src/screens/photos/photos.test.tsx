@@ -2,13 +2,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "react-native";
 
 import { buildDocument } from "../../../test/builders";
-import {
-  isEditorOpen,
-  openDocument,
-  openNewPassport,
-  renderWithDocument,
-  STORED_PHOTO,
-} from "../../../test/documentSteps";
 import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import {
   advanceTimers,
@@ -18,6 +11,13 @@ import {
   runDeviceEvent,
   typeText,
 } from "../../../test/renderApp";
+import {
+  isEditorOpen,
+  openDocument,
+  openNewPassport,
+  renderWithDocument,
+  STORED_PHOTO,
+} from "../../../test/steps/documents";
 import { readStoredData } from "../../../test/storedData";
 import { collectPhotoPaths } from "../../domain/photoReferences";
 

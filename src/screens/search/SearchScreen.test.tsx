@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildDocument, buildItem, buildList, buildReceipt, buildTask } from "../../../test/builders";
 import { buildDataWithDeletions } from "../../../test/deletedData";
-import { advanceTimers, pressButton, renderApp, typeText } from "../../../test/renderApp";
+import { advanceTimers, listHeadings, pressButton, renderApp, typeText } from "../../../test/renderApp";
 
 const LIST = buildList({ name: "Car wash" });
 const RECORDS = {
@@ -18,21 +18,17 @@ async function typeQuery(query) {
   await advanceTimers(200);
 }
 
-async function search(data, query) {
+async function openSearch(data, query) {
   const services = await renderApp({ data });
   await pressButton("Search");
   await typeQuery(query);
   return services;
 }
 
-function getHeadings() {
-  return screen.getAllByRole("heading").map((heading) => heading.props.children);
-}
-
 test("groups the matches of every module, with the document number masked", async () => {
-  await search(RECORDS, " CAR ");
+  await openSearch(RECORDS, " CAR ");
 
-  expect(getHeadings()).toEqual(["Tasks", "Shopping", "Receipts", "Documents"]);
+  expect(listHeadings()).toEqual(["Tasks", "Shopping", "Receipts", "Documents"]);
   for (const name of [/^Garage,/, /^Car wash,/, /^Carrots,/, /^Café Carré,/, /^Car insurance,/]) {
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   }
@@ -41,22 +37,22 @@ test("groups the matches of every module, with the document number masked", asyn
 });
 
 test("finds a document by its number, typed without spaces", async () => {
-  await search(RECORDS, "ab1234");
+  await openSearch(RECORDS, "ab1234");
 
   expect(screen.getByText("Car insurance")).toBeOnTheScreen();
 });
 
 test("typing does not wait for the results", async () => {
-  await search(RECORDS, "");
+  await openSearch(RECORDS, "");
 
   await typeText("Search everything", "garage");
 
   expect(screen.getByLabelText("Search everything")).toHaveDisplayValue("garage");
-  expect(getHeadings()).toEqual(["What are you looking for?"]);
+  expect(listHeadings()).toEqual(["What are you looking for?"]);
 });
 
 test("an item opens its list", async () => {
-  await search(RECORDS, "carrots");
+  await openSearch(RECORDS, "carrots");
 
   await pressButton("Carrots, ×1, Car wash");
 
@@ -64,15 +60,15 @@ test("an item opens its list", async () => {
 });
 
 test("a deleted record is not found", async () => {
-  await search(buildDataWithDeletions(RECORDS, [["receipts", RECORDS.receipts]]), "cafe");
+  await openSearch(buildDataWithDeletions(RECORDS, [["receipts", RECORDS.receipts]]), "cafe");
 
-  expect(getHeadings()).toEqual(["Nothing found"]);
+  expect(listHeadings()).toEqual(["Nothing found"]);
 });
 
 test("Student mode finds no documents", async () => {
-  await search({ ...RECORDS, settings: { mode: "student" } }, "car");
+  await openSearch({ ...RECORDS, settings: { mode: "student" } }, "car");
 
-  expect(getHeadings()).toEqual(["Tasks", "Shopping", "Receipts"]);
+  expect(listHeadings()).toEqual(["Tasks", "Shopping", "Receipts"]);
 });
 
 test("Simple mode has no search", async () => {
@@ -82,8 +78,8 @@ test("Simple mode has no search", async () => {
 });
 
 test("locked documents are found only after the unlock", async () => {
-  const { deviceLock } = await search({ ...RECORDS, settings: { lockDocuments: true } }, "insurance");
-  expect(getHeadings()).toEqual(["Nothing found", "Documents"]);
+  const { deviceLock } = await openSearch({ ...RECORDS, settings: { lockDocuments: true } }, "insurance");
+  expect(listHeadings()).toEqual(["Nothing found", "Documents"]);
   expect(screen.queryByText("Car insurance")).toBeNull();
 
   deviceLock.queueResult("succeeded");
@@ -96,14 +92,14 @@ describe("with thousands of matching receipts", () => {
   const receipts = Array.from({ length: 2000 }, () => buildReceipt({ shop: "Car park" }));
 
   test("the matching document is still in view", async () => {
-    await search({ receipts, documents: RECORDS.documents }, "car");
+    await openSearch({ receipts, documents: RECORDS.documents }, "car");
 
     expect(screen.getAllByText("Car park")).toHaveLength(5);
     expect(screen.getByText("Car insurance")).toBeOnTheScreen();
   });
 
   test("showing them all mounts about a screenful", async () => {
-    await search({ receipts }, "car");
+    await openSearch({ receipts }, "car");
 
     await pressButton("Show all 2,000, Receipts");
 

@@ -2,13 +2,19 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { buildTask } from "../../../test/builders";
-import { openTab, pressButton, pressControl, renderApp, setLocalTime } from "../../../test/renderApp";
+import { listWrites } from "../../../test/notifications";
+import {
+  listHeadings,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  setLocalTime,
+} from "../../../test/renderApp";
+import { getTaskRow, runRowAction, toggleTask, waitForListUpdate } from "../../../test/steps/tasks";
 import { readStoredData } from "../../../test/storedData";
-import { getTaskRow, runRowAction, toggleTask, waitForListUpdate } from "../../../test/taskControls";
 import { addMinutes } from "../../domain/dates";
 import * as taskDetails from "./useTaskDetails";
-
-const getHeadings = () => screen.getAllByRole("heading").map((heading) => heading.props.children);
 
 async function renderTasksTab(taskFields, settings = {}) {
   const services = await renderApp({ data: { tasks: taskFields.map(buildTask), settings } });
@@ -19,7 +25,7 @@ async function renderTasksTab(taskFields, settings = {}) {
 test("open tasks are listed in the five sections", async () => {
   await renderTasksTab([12, 13, 14, 15, 18].map((day) => ({ dueAt: `2027-01-${day}T18:00` })));
 
-  expect(getHeadings()).toEqual(["Tasks", "Overdue", "Today", "Tomorrow", "This week", "Later"]);
+  expect(listHeadings()).toEqual(["Tasks", "Overdue", "Today", "Tomorrow", "This week", "Later"]);
 });
 
 test("a task becomes overdue as time passes", async () => {
@@ -27,7 +33,7 @@ test("a task becomes overdue as time passes", async () => {
 
   await setLocalTime(services, "2027-01-13T12:31");
 
-  expect(getHeadings()).toEqual(["Tasks", "Overdue"]);
+  expect(listHeadings()).toEqual(["Tasks", "Overdue"]);
 });
 
 test("a ticked task is stored at once, with a haptic, and shows its tick before it leaves", async () => {
@@ -96,17 +102,17 @@ test("Move to today moves what it can, and then offers to skip the rest", async 
   await pressButton("Skip this time");
   await pressButton("Skip this time");
 
-  expect(getHeadings()).toEqual(["Tasks", "Today"]);
+  expect(listHeadings()).toEqual(["Tasks", "Today"]);
 });
 
 test("a move to tomorrow can be undone", async () => {
   await renderTasksTab([{ title: "Bins", dueAt: "2027-01-13T18:00", repeat: "weekly" }]);
 
   await runRowAction("Bins", "Move to tomorrow");
-  expect(getHeadings()).toEqual(["Tasks", "Tomorrow"]);
+  expect(listHeadings()).toEqual(["Tasks", "Tomorrow"]);
   await pressButton("Undo");
 
-  expect(getHeadings()).toEqual(["Tasks", "Today"]);
+  expect(listHeadings()).toEqual(["Tasks", "Today"]);
 });
 
 test("a completed bill is added to spending with one tap", async () => {
@@ -151,9 +157,6 @@ describe("with 10,000 tasks", () => {
     expect(renderedTitles.filter((title) => otherTitles.includes(title))).toEqual([]);
     expect(storage.bytesWritten).toBeLessThanOrEqual(64_000);
     // The freed slot goes to the next task, and the request to open the app moves on by one.
-    const changedMethods = notifier.calls
-      .map(({ method }) => method)
-      .filter((method) => /schedule|cancel/.test(method));
-    expect(changedMethods.sort()).toEqual(["cancel", "schedule", "schedule"]);
+    expect(listWrites(notifier).sort()).toEqual(["cancel", "schedule", "schedule"]);
   });
 });

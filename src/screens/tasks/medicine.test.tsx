@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { buildCompletion, buildTask } from "../../../test/builders";
 import { pressButton, pressControl, renderApp, runDeviceEvent, setLocalTime } from "../../../test/renderApp";
-import { readStoredData } from "../../../test/storedData";
 import {
   getTaskRow,
   openTask,
@@ -10,7 +9,8 @@ import {
   startFirstTask,
   toggleTask,
   waitForListUpdate,
-} from "../../../test/taskControls";
+} from "../../../test/steps/tasks";
+import { readStoredData } from "../../../test/storedData";
 
 function renderWithDose(dueAt, now, settings = {}) {
   const task = buildTask({ title: "Tablet", category: "medicine", repeat: "daily", dueAt });

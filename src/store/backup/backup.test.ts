@@ -30,7 +30,7 @@ import { selectIsBackupReminderShown } from "./selectors";
 const PHOTO = encodePhoto("a receipt photo");
 const receipt = buildReceipt({ photoPath: "photos/a.jpg" });
 
-async function startInstall(data = {}, options = {}) {
+async function startWithPhotos(data = {}, options = {}) {
   const services = await createInstall({ data, ...options });
   data.receipts?.forEach(({ photoPath }) => photoPath && services.photoStorage.files.set(photoPath, PHOTO));
   return { services, store: await startStore(services) };
@@ -38,7 +38,7 @@ async function startInstall(data = {}, options = {}) {
 
 describe("making a backup", () => {
   test("the file has the documented top-level fields, and neither deleted records nor the backup status", async () => {
-    const { store, services } = await startInstall({ receipts: [receipt] });
+    const { store, services } = await startWithPhotos({ receipts: [receipt] });
     await store.dispatch(deleteWithUndo({ collection: "receipts", ids: [receipt.id] }, "Deleted"));
 
     expect(JSON.parse(await exportBackupText(store, services))).toEqual({
@@ -51,12 +51,12 @@ describe("making a backup", () => {
     const photos = Array.from({ length: 20 }, (_, index) =>
       Buffer.alloc(300_000, `${index}\xff`, "latin1").toString("base64"),
     );
-    const { store, services } = await startInstall({
+    const { store, services } = await startWithPhotos({
       receipts: photos.map((_, index) => buildReceipt({ photoPath: `photos/${index}.jpg` })),
     });
     photos.forEach((photo, index) => services.photoStorage.files.set(`photos/${index}.jpg`, photo));
     const appendBytes = jest.spyOn(services.files, "appendBytes");
-    const target = await startInstall("none");
+    const target = await startWithPhotos("none");
     target.services.files.chunkSizeBytes = 256 * 1024;
 
     await restoreFile(target.store, target.services, await exportBackupText(store, services));
@@ -68,7 +68,7 @@ describe("making a backup", () => {
   });
 
   test("collections that take several writes come back whole", async () => {
-    const { store, services } = await startInstall({
+    const { store, services } = await startWithPhotos({
       lists: Array.from({ length: 1001 }, () => buildList()),
     });
     const { lists } = store.getState().data;
@@ -77,7 +77,7 @@ describe("making a backup", () => {
   });
 
   test("a photo whose file is gone is counted, and the backup still restores", async () => {
-    const { store, services } = await startInstall({ receipts: [receipt] });
+    const { store, services } = await startWithPhotos({ receipts: [receipt] });
     services.photoStorage.files.clear();
 
     const { file, missingPhotoCount } = await store.dispatch(createBackup());
@@ -89,7 +89,7 @@ describe("making a backup", () => {
   test("items and completions without a parent are kept, in a file that restores", async () => {
     const item = buildItem({ listId: "gone" });
     const completion = buildCompletion({ taskId: "gone" });
-    const { store, services } = await startInstall({ items: [item], completions: [completion] });
+    const { store, services } = await startWithPhotos({ items: [item], completions: [completion] });
 
     const text = await exportBackupText(store, services);
     await restoreFile(store, services, text);
@@ -113,7 +113,7 @@ describe("making a backup", () => {
   });
 
   test("a cancel leaves no file", async () => {
-    const { store, services } = await startInstall({ receipts: [receipt] });
+    const { store, services } = await startWithPhotos({ receipts: [receipt] });
     const controller = new AbortController();
     const onProgress = (fraction) => fraction > 0.5 && controller.abort();
 
@@ -124,7 +124,7 @@ describe("making a backup", () => {
   });
 
   test("the next start removes the export file", async () => {
-    const { store, services } = await startInstall();
+    const { store, services } = await startWithPhotos();
     await store.dispatch(createBackup());
 
     await startStore(services.restart());
@@ -135,7 +135,7 @@ describe("making a backup", () => {
 
 describe("restoring", () => {
   test("only the reminders of the restored records are pending, and none fires at once", async () => {
-    const { store, services } = await startInstall({
+    const { store, services } = await startWithPhotos({
       tasks: [buildTask({ dueAt: "2027-01-20T08:00" }), buildTask({ dueAt: "2027-01-21T08:00" })],
     });
     expect(services.notifier.getPending()).toHaveLength(2);
@@ -163,7 +163,7 @@ describe("restoring", () => {
 
   test("the photos of the replaced data are removed, those in Recently deleted included", async () => {
     const deletedReceipt = buildReceipt({ photoPath: "photos/b.jpg" });
-    const { store, services } = await startInstall({ receipts: [receipt, deletedReceipt] });
+    const { store, services } = await startWithPhotos({ receipts: [receipt, deletedReceipt] });
     await store.dispatch(deleteWithUndo({ collection: "receipts", ids: [deletedReceipt.id] }, "Deleted"));
 
     await restoreFile(store, services, buildBackupText());
@@ -174,7 +174,7 @@ describe("restoring", () => {
   });
 
   test("Undo of an earlier change is no longer offered", async () => {
-    const { store, services } = await startInstall({ receipts: [receipt] });
+    const { store, services } = await startWithPhotos({ receipts: [receipt] });
     await store.dispatch(deleteWithUndo({ collection: "receipts", ids: [receipt.id] }, "Deleted"));
 
     await restoreFile(store, services, buildBackupText());
@@ -188,7 +188,7 @@ describe("with the document lock on", () => {
     ["backup", createBackup],
     ["restore", stageBackup],
   ])("a %s starts only after the unlock", async (_name, createThunk) => {
-    const { store, services } = await startInstall({ settings: { lockDocuments: true } });
+    const { store, services } = await startWithPhotos({ settings: { lockDocuments: true } });
     services.files.queueFile(buildBackupText());
 
     await expect(store.dispatch(createThunk())).rejects.toMatchObject({ reason: "cancelled" });
@@ -210,7 +210,7 @@ describe("with the document lock on", () => {
   });
 
   test("a finished backup is not shared after the app has locked again", async () => {
-    const { store, services } = await startInstall({ settings: { lockDocuments: true } });
+    const { store, services } = await startWithPhotos({ settings: { lockDocuments: true } });
     services.deviceLock.queueResult("succeeded");
     const backup = await store.dispatch(createBackup());
     services.lifecycle.emit("background");
@@ -232,7 +232,7 @@ describe("the backup reminder", () => {
     ["2027-01-31T08:59", false],
     ["2027-01-31T09:00", true],
   ])("after a change and a restart at %s, shown is %s", async (now, expected) => {
-    const { store, services } = await startInstall();
+    const { store, services } = await startWithPhotos();
     await addTask(store);
     services.clock.setLocalTime(now);
 
@@ -240,7 +240,7 @@ describe("the backup reminder", () => {
   });
 
   test("a changed setting is no reason for it", async () => {
-    const { store } = await startInstall({ tasks: [buildTask()] }, DAY_30);
+    const { store } = await startWithPhotos({ tasks: [buildTask()] }, DAY_30);
 
     await store.dispatch(commitAction(updateSettings({ theme: "dark" })));
 
@@ -248,7 +248,7 @@ describe("the backup reminder", () => {
   });
 
   test("Simple mode does not show it", async () => {
-    const { store } = await startInstall({ settings: { mode: "simple" } }, DAY_30);
+    const { store } = await startWithPhotos({ settings: { mode: "simple" } }, DAY_30);
 
     await addTask(store);
 
@@ -256,7 +256,7 @@ describe("the backup reminder", () => {
   });
 
   test("a dismissal lasts 30 days", async () => {
-    const { store, services } = await startInstall({}, DAY_30);
+    const { store, services } = await startWithPhotos({}, DAY_30);
     await addTask(store);
 
     await store.dispatch(dismissBackupReminder());
@@ -267,7 +267,7 @@ describe("the backup reminder", () => {
   });
 
   test("a saved backup ends it until the next change", async () => {
-    const { store, services } = await startInstall({}, DAY_30);
+    const { store, services } = await startWithPhotos({}, DAY_30);
     await addTask(store);
 
     await store.dispatch(confirmBackupSaved(await store.dispatch(createBackup())));
@@ -277,7 +277,7 @@ describe("the backup reminder", () => {
   });
 
   test("a change made between writing and saving a backup still counts", async () => {
-    const { store } = await startInstall();
+    const { store } = await startWithPhotos();
     const backup = await store.dispatch(createBackup());
     await addTask(store);
 

@@ -1,13 +1,8 @@
 import { buildCompletion, buildReceipt, buildTask } from "../../../test/builders";
-import { flushPromises, startStore } from "../../../test/startStore";
+import { flushPromises, startInstall, startStore } from "../../../test/startStore";
 import { createInstall, readStoredData } from "../../../test/storedData";
 import { undoChanges, updateSettings } from "./actions";
 import { commitAction, deleteWithUndo } from "./thunks";
-
-async function startInstall(options = {}) {
-  const services = await createInstall(options);
-  return { services, store: await startStore(services) };
-}
 
 test("start-up writes nothing", async () => {
   const { services } = await startInstall({ data: { tasks: [buildTask()], receipts: [buildReceipt()] } });

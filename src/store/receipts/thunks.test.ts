@@ -1,19 +1,13 @@
 import { buildReceipt } from "../../../test/builders";
-import { startStore } from "../../../test/startStore";
-import { createInstall } from "../../../test/storedData";
+import { startInstall } from "../../../test/startStore";
 import { exportReceipts } from "./thunks";
 
-async function startInstall() {
-  const services = await createInstall({ platform: "android" });
-  return { files: services.files, store: await startStore(services) };
-}
-
 test("an export to a directory saves a dated file and confirms it", async () => {
-  const { files, store } = await startInstall();
+  const { services, store } = await startInstall({ platform: "android" });
 
   await store.dispatch(exportReceipts([buildReceipt()], "directory"));
 
-  expect(files.savedFiles).toEqual([
+  expect(services.files.savedFiles).toEqual([
     {
       name: "nidelo-receipts-2027-01-13.csv",
       mimeType: "text/csv",
@@ -24,8 +18,8 @@ test("an export to a directory saves a dated file and confirms it", async () => 
 });
 
 test("a cancelled directory picker confirms nothing", async () => {
-  const { files, store } = await startInstall();
-  files.queueDirectoryResult(false);
+  const { services, store } = await startInstall({ platform: "android" });
+  services.files.queueDirectoryResult(false);
 
   await store.dispatch(exportReceipts([buildReceipt()], "directory"));
 
@@ -33,8 +27,8 @@ test("a cancelled directory picker confirms nothing", async () => {
 });
 
 test("a full disk gives a message and leaves no partial file", async () => {
-  const { files, store } = await startInstall();
-  files.setAvailableBytes(10);
+  const { services, store } = await startInstall({ platform: "android" });
+  services.files.setAvailableBytes(10);
 
   await store.dispatch(exportReceipts([buildReceipt()], "shareSheet"));
 
@@ -42,5 +36,5 @@ test("a full disk gives a message and leaves no partial file", async () => {
     isError: true,
     message: expect.stringContaining("export"),
   });
-  expect(files.listExportUris()).toEqual([]);
+  expect(services.files.listExportUris()).toEqual([]);
 });

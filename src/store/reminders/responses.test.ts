@@ -1,22 +1,16 @@
 import { buildTask } from "../../../test/builders";
 import { deliverUntil, listPendingTimes } from "../../../test/notifications";
-import { flushPromises, startStore } from "../../../test/startStore";
-import { createInstall, readStoredData } from "../../../test/storedData";
+import { enterForeground, flushPromises, startInstall, startStore } from "../../../test/startStore";
+import { readStoredData } from "../../../test/storedData";
 import { completeTask } from "../tasks/completionThunks";
 
-async function start(taskFields, platform = "ios") {
+async function startWithTask(taskFields, platform = "ios") {
   const task = buildTask(taskFields);
-  const services = await createInstall({ platform, now: "2027-01-13T07:00", data: { tasks: [task] } });
-  return { task, services, store: await startStore(services) };
+  return { task, ...(await startInstall({ platform, now: "2027-01-13T07:00", data: { tasks: [task] } })) };
 }
 
-async function respond(services, notification, action) {
+async function respondToNotification(services, notification, action) {
   services.notifier.respond(notification.id, action);
-  await flushPromises();
-}
-
-async function enterForeground(services) {
-  services.lifecycle.emit("active");
   await flushPromises();
 }
 
@@ -25,7 +19,7 @@ const WEEKLY = { repeat: "weekly", dueAt: "2027-01-15T17:00" };
 
 describe("Done", () => {
   test("an ignored medicine fires each day while the app is closed", async () => {
-    const { services } = await start({ ...DAILY, category: "medicine" });
+    const { services } = await startWithTask({ ...DAILY, category: "medicine" });
 
     const shown = deliverUntil(services.restart(), "2027-01-16T08:00");
 
@@ -33,8 +27,8 @@ describe("Done", () => {
   });
 
   test("on a later occurrence advances past it, and dismisses the earlier notifications", async () => {
-    const closed = (await start({ ...DAILY, category: "medicine" }, "android")).services.restart();
-    await respond(closed, deliverUntil(closed, "2027-01-15T08:10").at(-1), "done");
+    const closed = (await startWithTask({ ...DAILY, category: "medicine" }, "android")).services.restart();
+    await respondToNotification(closed, deliverUntil(closed, "2027-01-15T08:10").at(-1), "done");
 
     await startStore(closed);
 
@@ -43,8 +37,8 @@ describe("Done", () => {
   });
 
   test("that launches the app and arrives twice completes once, with Undo", async () => {
-    const closed = (await start(DAILY)).services.restart();
-    await respond(closed, deliverUntil(closed, "2027-01-13T08:01")[0], "done");
+    const closed = (await startWithTask(DAILY)).services.restart();
+    await respondToNotification(closed, deliverUntil(closed, "2027-01-13T08:01")[0], "done");
 
     const store = await startStore(closed);
 
@@ -56,27 +50,27 @@ describe("Done", () => {
   });
 
   test("is ignored for an occurrence that was completed in the app", async () => {
-    const { task, services, store } = await start(DAILY);
+    const { task, services, store } = await startWithTask(DAILY);
     const [notification] = deliverUntil(services, "2027-01-13T08:01");
 
     void store.dispatch(completeTask({ taskId: task.id, dueAt: task.dueAt }));
-    await respond(services, notification, "done");
+    await respondToNotification(services, notification, "done");
 
     expect((await readStoredData(services)).completions).toHaveLength(1);
   });
 
   test("completes a moved occurrence", async () => {
-    const { services } = await start({ ...WEEKLY, movedTo: "2027-01-14T17:00" });
+    const { services } = await startWithTask({ ...WEEKLY, movedTo: "2027-01-14T17:00" });
 
-    await respond(services, deliverUntil(services, "2027-01-14T17:00")[0], "done");
+    await respondToNotification(services, deliverUntil(services, "2027-01-14T17:00")[0], "done");
 
     expect(listPendingTimes(services)[0]).toBe("2027-01-22T17:00");
   });
 
   test("whose write fails is retried, and counts from the time of the press", async () => {
-    const { services } = await start(DAILY);
+    const { services } = await startWithTask(DAILY);
     services.faults.failAt(1);
-    await respond(services, deliverUntil(services, "2027-01-13T08:01")[0], "done");
+    await respondToNotification(services, deliverUntil(services, "2027-01-13T08:01")[0], "done");
     deliverUntil(services, "2027-01-14T09:00");
 
     await enterForeground(services);
@@ -90,9 +84,9 @@ describe("Done", () => {
 
 describe("Snooze", () => {
   async function startSnoozed(platform?) {
-    const context = await start(WEEKLY, platform);
+    const context = await startWithTask(WEEKLY, platform);
     const [notification] = deliverUntil(context.services, "2027-01-15T17:00");
-    await respond(context.services, notification, "snooze");
+    await respondToNotification(context.services, notification, "snooze");
     context.services.clock.setLocalTime("2027-01-15T17:05");
     return { ...context, notification };
   }
@@ -136,16 +130,16 @@ describe("Snooze", () => {
   test("can be pressed again on the snoozed reminder", async () => {
     const { services } = await startSnoozed();
 
-    await respond(services, deliverUntil(services, "2027-01-15T17:15")[0], "snooze");
+    await respondToNotification(services, deliverUntil(services, "2027-01-15T17:15")[0], "snooze");
 
     expect(listPendingTimes(services)[0]).toBe("2027-01-15T17:30");
   });
 
   test("whose write fails still reminds after 15 minutes", async () => {
-    const { services } = await start(WEEKLY);
+    const { services } = await startWithTask(WEEKLY);
     services.faults.failAt(1);
 
-    await respond(services, deliverUntil(services, "2027-01-15T17:00")[0], "snooze");
+    await respondToNotification(services, deliverUntil(services, "2027-01-15T17:00")[0], "snooze");
 
     expect((await readStoredData(services)).tasks[0].snoozedUntil).toBeUndefined();
     expect(listPendingTimes(services)[0]).toBe("2027-01-15T17:15");

@@ -1,43 +1,17 @@
-import { buildData, buildDocument, buildTask } from "../../../test/builders";
-import { deliverUntil, expectNotificationsToMatch, listPendingTimes } from "../../../test/notifications";
-import { flushPromises, startStore } from "../../../test/startStore";
-import { createInstall } from "../../../test/storedData";
-import { addDays } from "../../domain/dates";
+import { buildDocument, buildTask, buildTaskSeries, getOccurrence } from "../../../test/builders";
+import {
+  deliverUntil,
+  expectNotificationsToMatch,
+  listPendingTimes,
+  listWrites,
+} from "../../../test/notifications";
+import { startScheduler } from "../../../test/startScheduler";
+import { enterForeground, flushPromises, startStore } from "../../../test/startStore";
 import { undoChanges, updateSettings } from "../core/actions";
-import { readClock, setCurrentTime } from "../core/deviceState";
 import { deleteWithUndo } from "../core/thunks";
 import { putTasks } from "../tasks/actions";
 import { completeTask } from "../tasks/completionThunks";
-import { selectReminderProblem } from "./selectors";
 import { sendTestReminder } from "./thunks";
-
-async function start(options) {
-  const services = await createInstall(options);
-  const store = await startStore(services);
-  services.notifier.calls = [];
-  const dispatch = async (action) => {
-    await store.dispatch(action);
-    await flushPromises();
-  };
-  const enterForeground = async () => {
-    services.lifecycle.emit("active");
-    await flushPromises();
-  };
-  const tickClock = () => dispatch(setCurrentTime(readClock(services.clock)));
-  return { services, notifier: services.notifier, store, dispatch, enterForeground, tickClock };
-}
-
-const complete = (task) => completeTask({ taskId: task.id, dueAt: task.dueAt });
-const restore =
-  (data) =>
-  (_dispatch, _getState, { writer }) =>
-    writer.replace(buildData(data));
-const listWrites = (notifier) =>
-  notifier.calls
-    .map(({ method }) => method)
-    .filter((method) => ["schedule", "cancel", "cancelAll"].includes(method));
-const buildTaskSeries = (count, startDate = "2027-01-14") =>
-  Array.from({ length: count }, (_, index) => buildTask({ dueAt: `${addDays(startDate, index)}T10:00` }));
 
 describe("after a commit", () => {
   test("a dose taken five minutes early does not remind that day", async () => {
@@ -47,27 +21,27 @@ describe("after a commit", () => {
       dueAt: "2027-01-13T08:00",
       remindAgain: true,
     });
-    const { services, dispatch } = await start({ now: "2027-01-13T07:55", data: { tasks: [task] } });
+    const { services, dispatch } = await startScheduler({ now: "2027-01-13T07:55", data: { tasks: [task] } });
 
-    await dispatch(complete(task));
+    await dispatch(completeTask(getOccurrence(task)));
 
     expect(listPendingTimes(services)[0]).toBe("2027-01-14T08:00");
   });
 
   test("completing one of 10,000 tasks touches its own request, the freed slot and the last slot", async () => {
     const tasks = buildTaskSeries(10_000);
-    const { notifier, dispatch } = await start({ data: { tasks } });
+    const { notifier, dispatch } = await startScheduler({ data: { tasks } });
 
-    await dispatch(complete(tasks[0]));
+    await dispatch(completeTask(getOccurrence(tasks[0])));
 
     expect(listWrites(notifier).sort()).toEqual(["cancel", "schedule", "schedule"]);
   });
 
   test("Undo brings back the same notifications", async () => {
     const task = buildTask({ repeat: "weekly", dueAt: "2027-01-13T18:00" });
-    const { notifier, store, dispatch } = await start({ data: { tasks: [task] } });
+    const { notifier, store, dispatch } = await startScheduler({ data: { tasks: [task] } });
     const pendingBefore = notifier.getPending();
-    await dispatch(complete(task));
+    await dispatch(completeTask(getOccurrence(task)));
 
     await dispatch(undoChanges(store.getState().notice.content.changes));
 
@@ -75,7 +49,7 @@ describe("after a commit", () => {
   });
 
   test("a change that could not be stored schedules nothing", async () => {
-    const { services, notifier, dispatch } = await start();
+    const { services, notifier, dispatch } = await startScheduler();
     services.faults.failAt(1);
 
     await dispatch(putTasks([buildTask()]));
@@ -84,7 +58,7 @@ describe("after a commit", () => {
   });
 
   test("a new language relabels the actions and rewrites the texts", async () => {
-    const { notifier, dispatch } = await start({ data: { tasks: [buildTask()] } });
+    const { notifier, dispatch } = await startScheduler({ data: { tasks: [buildTask()] } });
 
     await dispatch(updateSettings({ language: "de" }));
 
@@ -94,7 +68,7 @@ describe("after a commit", () => {
 
   test("changes wait until the app is idle, and then cost one update", async () => {
     const task = buildTask();
-    const { services, notifier, dispatch } = await start();
+    const { services, notifier, dispatch } = await startScheduler();
     let becomeIdle;
     jest
       .spyOn(services.lifecycle, "waitUntilIdle")
@@ -113,7 +87,7 @@ describe("after a commit", () => {
   test.each(["ios", "android"])(
     "%s never holds more than its limit while every request is replaced",
     async (platform) => {
-      const { services, notifier, store, dispatch } = await start({
+      const { services, notifier, store, dispatch } = await startScheduler({
         platform,
         data: { tasks: buildTaskSeries(250, "2028-01-01") },
       });
@@ -133,7 +107,7 @@ describe("after a commit", () => {
   );
 
   test("a reminder that falls due while it is being scheduled still fires", async () => {
-    const { services, notifier, dispatch } = await start();
+    const { services, notifier, dispatch } = await startScheduler();
     const schedule = notifier.schedule.bind(notifier);
     jest.spyOn(notifier, "schedule").mockImplementationOnce(async (...values) => {
       const id = await schedule(...values);
@@ -152,160 +126,68 @@ describe("after a commit", () => {
 describe("as time passes", () => {
   test("a task keeps its wall-clock time in a new time zone", async () => {
     const data = { tasks: [buildTask({ dueAt: "2027-06-10T17:00" })] };
-    const { services, notifier, enterForeground } = await start({ now: "2027-06-09T12:00", data });
+    const { services, notifier } = await startScheduler({ now: "2027-06-09T12:00", data });
     services.clock.setTimeZone("America/New_York");
 
-    await enterForeground();
+    await enterForeground(services);
 
     expect(notifier.getPending().map(({ fireAt }) => fireAt)).toEqual([Date.parse("2027-06-10T21:00Z")]);
   });
 
   test("a zone change while the app stays open moves the reminders too", async () => {
-    const { services, tickClock } = await start({
+    const { services, runMinuteTimer } = await startScheduler({
       data: { tasks: [buildTask({ dueAt: "2027-06-10T17:00" })] },
     });
     services.clock.setTimeZone("Europe/Lisbon");
 
-    await tickClock();
+    await runMinuteTimer();
 
     expect(listPendingTimes(services)).toEqual(["2027-06-10T17:00"]);
   });
 
   test("a slot that becomes free is filled while the app stays open", async () => {
-    const { services, store, tickClock } = await start({ data: { tasks: buildTaskSeries(70) } });
+    const { services, store, runMinuteTimer } = await startScheduler({
+      data: { tasks: buildTaskSeries(70) },
+    });
     deliverUntil(services, "2027-01-15T10:00");
 
-    await tickClock();
+    await runMinuteTimer();
 
     expectNotificationsToMatch(services, store.getState().data);
   });
 
   test("a minute in which nothing fires makes no call", async () => {
-    const { services, notifier, tickClock } = await start({ data: { tasks: [buildTask()] } });
+    const { services, notifier, runMinuteTimer } = await startScheduler({ data: { tasks: [buildTask()] } });
     services.clock.setLocalTime("2027-01-13T12:01");
 
-    await tickClock();
+    await runMinuteTimer();
 
     expect(notifier.calls).toEqual([]);
   });
 
   test("a reminder that a wrong clock used up is scheduled again on foreground", async () => {
-    const { services, enterForeground } = await start({ data: { tasks: [buildTask()] } });
+    const { services } = await startScheduler({ data: { tasks: [buildTask()] } });
     deliverUntil(services, "2027-02-13T12:00");
     services.clock.setLocalTime("2027-01-13T12:05");
 
-    await enterForeground();
+    await enterForeground(services);
 
     expect(listPendingTimes(services)).toEqual(["2027-01-14T10:00"]);
   });
 
   test("a request that is due but not delivered stays until its task is completed", async () => {
     const task = buildTask({ dueAt: "2027-01-13T12:30" });
-    const { services, dispatch, enterForeground } = await start({
+    const { services, dispatch } = await startScheduler({
       platform: "android",
       data: { tasks: [task] },
     });
     services.clock.setLocalTime("2027-01-13T12:50");
 
-    await enterForeground();
+    await enterForeground(services);
     expect(listPendingTimes(services)).toEqual(["2027-01-13T12:30"]);
 
-    await dispatch(complete(task));
+    await dispatch(completeTask(getOccurrence(task)));
     expect(listPendingTimes(services)).toEqual([]);
-  });
-});
-
-describe("at a cold start", () => {
-  test("the alarms that a force-stop deleted are set again", async () => {
-    const { services } = await start({ platform: "android", data: { tasks: [buildTask()] } });
-    services.notifier.simulateForceStop();
-
-    await startStore(services.restart());
-
-    expect(listPendingTimes(services)).toEqual(["2027-01-14T10:00"]);
-  });
-
-  test("requests that a force-stop left listed cannot use up the slots", async () => {
-    const { services } = await start({
-      platform: "android",
-      data: { tasks: [buildTask({ repeat: "daily" })] },
-    });
-    services.notifier.simulateForceStop();
-    services.clock.setLocalTime("2028-01-13T12:00");
-
-    await startStore(services.restart());
-
-    expect(listPendingTimes(services).length).toBeGreaterThan(180);
-  });
-
-  test("an unknown request is cancelled after the plan is scheduled", async () => {
-    const { services, notifier } = await start({ data: { tasks: [buildTask()] } });
-    await notifier.schedule("unknown", Date.parse("2028-01-01"), { title: "", body: "", data: {} }, []);
-    const restarted = services.restart();
-
-    await startStore(restarted);
-
-    expect(listWrites(restarted.notifier)).toEqual(["schedule", "cancel"]);
-  });
-
-  test("unreadable data leaves the notifications as they are", async () => {
-    const { services } = await start({ data: { tasks: [buildTask()] } });
-    const restarted = services.restart();
-    restarted.faults.failAt(1);
-
-    await startStore(restarted);
-    restarted.lifecycle.emit("active");
-    await flushPromises();
-
-    expect(restarted.notifier.calls).toEqual([]);
-  });
-});
-
-describe("after a restore", () => {
-  const backup = {
-    tasks: [
-      buildTask({ dueAt: "2027-01-14T10:00" }),
-      buildTask({ dueAt: "2027-01-15T00:00", allDay: true }),
-      buildTask({ dueAt: "2027-01-16T10:00", status: "done" }),
-      buildTask({ dueAt: "2027-01-10T10:00" }),
-    ],
-    documents: [buildDocument({ expiresOn: "2027-03-01" }), buildDocument({ expiresOn: "2027-01-20" })],
-  };
-
-  test("everything is cancelled, and only the backup's future reminders are scheduled", async () => {
-    const { services, notifier, dispatch } = await start({
-      data: { tasks: buildTaskSeries(2, "2027-02-01") },
-    });
-
-    await dispatch(restore(backup));
-
-    expect(listWrites(notifier)).toEqual(["cancelAll", "schedule", "schedule", "schedule"]);
-    expect(listPendingTimes(services)).toEqual(["2027-01-14T10:00", "2027-01-15T09:00", "2027-01-30T09:00"]);
-  });
-
-  test("restoring the present data schedules it again", async () => {
-    const { services, dispatch } = await start({ data: backup });
-
-    await dispatch(restore(backup));
-
-    expect(listPendingTimes(services)).toHaveLength(3);
-  });
-
-  test("the shown notifications are dismissed", async () => {
-    const { services, notifier, dispatch } = await start({ data: backup });
-    deliverUntil(services, "2027-01-14T10:00");
-
-    await dispatch(restore(backup));
-
-    expect(notifier.getDelivered()).toEqual([]);
-  });
-
-  test("a new install asks for the permission", async () => {
-    const { store, dispatch } = await start({ data: "none", permission: "undetermined" });
-
-    await dispatch(restore(backup));
-
-    expect(store.getState().reminders.permissionDialog).toBe("open");
   });
 });
 
@@ -314,12 +196,14 @@ describe("a shown notification", () => {
   const document = buildDocument({ expiresOn: "2027-03-01" });
 
   test.each([
-    ["completed", complete(task), [document.title]],
+    ["completed", completeTask(getOccurrence(task)), [document.title]],
     ["deleted", deleteWithUndo({ collection: "tasks", ids: [task.id] }, ""), [document.title]],
     ["moved", putTasks([{ ...task, dueAt: "2027-01-31T09:00" }]), [document.title]],
     ["locked", updateSettings({ lockDocuments: true }), [task.title]],
   ])("is dismissed when its record is %s", async (_change, action, expectedTitles) => {
-    const { services, notifier, dispatch } = await start({ data: { tasks: [task], documents: [document] } });
+    const { services, notifier, dispatch } = await startScheduler({
+      data: { tasks: [task], documents: [document] },
+    });
     deliverUntil(services, "2027-01-30T09:05");
 
     await dispatch(action);
@@ -328,7 +212,7 @@ describe("a shown notification", () => {
   });
 
   test("stays over a restart while its occurrence is open", async () => {
-    const { services, notifier } = await start({ data: { tasks: [{ ...task, repeat: "daily" }] } });
+    const { services, notifier } = await startScheduler({ data: { tasks: [{ ...task, repeat: "daily" }] } });
     deliverUntil(services, "2027-01-31T09:05");
 
     await startStore(services.restart());
@@ -337,47 +221,10 @@ describe("a shown notification", () => {
   });
 });
 
-describe("the reported problem", () => {
-  test.each([
-    ["denied", [], "off"],
-    ["undetermined", [], undefined],
-    ["undetermined", [buildTask()], "off"],
-    ["blocked", [], undefined],
-    ["blocked", [buildTask()], "blocked"],
-    ["granted", [buildTask()], undefined],
-  ])("follows the permission %s (row %#)", async (permission, tasks, expected) => {
-    const { store } = await start({ permission, data: { tasks } });
-
-    expect(selectReminderProblem(store.getState())).toBe(expected);
-  });
-
-  test("clears by itself once the system accepts the requests", async () => {
-    const { services, notifier, store, dispatch, tickClock } = await start();
-    notifier.isSchedulingFailing = true;
-    await dispatch(putTasks([buildTask()]));
-    expect(selectReminderProblem(store.getState())).toBe("failed");
-    notifier.isSchedulingFailing = false;
-
-    await tickClock();
-
-    expect(selectReminderProblem(store.getState())).toBeUndefined();
-    expect(listPendingTimes(services)).toHaveLength(1);
-  });
-
-  test("includes a call that the system rejects", async () => {
-    const { notifier, store, dispatch } = await start();
-    jest
-      .spyOn(notifier, "listScheduled")
-      .mockRejectedValue(new Error("The notification store is unavailable"));
-
-    await dispatch(putTasks([buildTask()]));
-
-    expect(selectReminderProblem(store.getState())).toBe("failed");
-  });
-});
-
 test("the test reminder takes a slot of a full plan, and later updates keep it", async () => {
-  const { services, notifier, dispatch } = await start({ data: { tasks: [buildTask({ repeat: "daily" })] } });
+  const { services, notifier, dispatch } = await startScheduler({
+    data: { tasks: [buildTask({ repeat: "daily" })] },
+  });
 
   await dispatch(sendTestReminder());
   await dispatch(putTasks([buildTask()]));

@@ -1,6 +1,6 @@
 import { buildTask } from "../../../test/builders";
-import { flushPromises, startStore } from "../../../test/startStore";
-import { createInstall, readStoredData } from "../../../test/storedData";
+import { flushPromises, startInstall } from "../../../test/startStore";
+import { readStoredData } from "../../../test/storedData";
 import { receiptSchema } from "../../domain/receipts/receipt";
 import { getMoveTarget } from "../../domain/tasks/reschedule";
 import { undoChanges } from "../core/actions";
@@ -13,8 +13,7 @@ const MEDICINE = { category: "medicine", repeat: "daily" };
 
 async function startWithTask(fields, now = "2027-01-13T12:00", settings = {}) {
   const task = buildTask(fields);
-  const services = await createInstall({ now, data: { tasks: [task], settings } });
-  const store = await startStore(services);
+  const { services, store } = await startInstall({ now, data: { tasks: [task], settings } });
   const getTask = () => store.getState().data.tasks[0];
   const complete = (dueAt = getTask().dueAt) => store.dispatch(completeTask({ taskId: task.id, dueAt }));
   const getCompletedDueAts = () => store.getState().data.completions.map((completion) => completion.dueAt);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildTask } from "../../../../test/builders";
+import { listPendingTimes } from "../../../../test/notifications";
 import {
   advanceTimers,
   pressButton,
@@ -11,13 +12,8 @@ import {
   setLocalTime,
   typeText,
 } from "../../../../test/renderApp";
+import { openTask, pickDate, pickOption, pickTime, startFirstTask } from "../../../../test/steps/tasks";
 import { readStoredData } from "../../../../test/storedData";
-import { openTask, pickDate, pickOption, pickTime, startFirstTask } from "../../../../test/taskControls";
-import { toLocalDateTime } from "../../../domain/timeZones";
-
-function getReminderTimes({ notifier, clock }) {
-  return notifier.getPending().map(({ fireAt }) => toLocalDateTime(fireAt, clock.getTimeZone()));
-}
 
 test("an edited time saved twice leaves one task and one notification after a restart", async () => {
   const services = await renderApp({
@@ -33,7 +29,7 @@ test("an edited time saved twice leaves one task and one notification after a re
   const restartedServices = await restartApp(services);
 
   expect((await readStoredData(restartedServices)).tasks).toMatchObject([{ dueAt: "2027-01-13T17:50" }]);
-  expect(getReminderTimes(restartedServices)).toEqual(["2027-01-13T17:50"]);
+  expect(listPendingTimes(restartedServices)).toEqual(["2027-01-13T17:50"]);
 });
 
 test("a blank title gets a message at its field, and nothing is saved", async () => {
@@ -66,7 +62,7 @@ test("an earlier reminder comes in addition to the one at the task's time", asyn
   await pickOption(/^Earlier reminder,/, "3 days before");
   await pressButton("Save task");
 
-  expect(getReminderTimes(services)).toEqual(["2027-01-17T13:00", "2027-01-20T13:00"]);
+  expect(listPendingTimes(services)).toEqual(["2027-01-17T13:00", "2027-01-20T13:00"]);
 });
 
 test("a rule with an interval, weekdays and an end date is said in words, and reminds accordingly", async () => {
@@ -81,7 +77,7 @@ test("a rule with an interval, weekdays and an end date is said in words, and re
   expect(screen.getByText("Every 2 weeks on Wednesday, Friday, until 27 January")).toBeOnTheScreen();
   await pressButton("Save task");
 
-  expect(getReminderTimes(services)).toEqual(["2027-01-13T13:00", "2027-01-15T13:00", "2027-01-27T13:00"]);
+  expect(listPendingTimes(services)).toEqual(["2027-01-13T13:00", "2027-01-15T13:00", "2027-01-27T13:00"]);
 });
 
 test("an invalid option is shown even if More options was closed again", async () => {

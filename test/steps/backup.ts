@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
-import type { FakeServices } from "./fakes/createFakeServices";
-import { pressButton } from "./renderApp";
+import type { FakeServices } from "../fakes/createFakeServices";
+import { pressButton } from "../renderApp";
 
 /** Takes a backup that has just been started to the share sheet, and returns the text of the shared file. */
 export async function shareStartedBackup({ files, sharing }: FakeServices): Promise<string> {

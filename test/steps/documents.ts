@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import type { PersonalDocument } from "../src/domain/documents/document";
-import { getPhotoPaths } from "../src/domain/photoReferences";
-import type { DataOverrides } from "./builders";
-import type { FakeServices } from "./fakes/createFakeServices";
-import { openTab, pressButton, pressControl, renderApp, submitText } from "./renderApp";
+import type { PersonalDocument } from "../../src/domain/documents/document";
+import { getPhotoPaths } from "../../src/domain/photoReferences";
+import type { DataOverrides } from "../builders";
+import type { FakeServices } from "../fakes/createFakeServices";
+import { openTab, pressButton, pressControl, renderApp, submitText } from "../renderApp";
 
 /** The contents of each photo that `renderWithDocument` stores. */
 export const STORED_PHOTO = "c3RvcmVk";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTimers, openTab, pressButton, pressControl, submitText, typeText } from "./renderApp";
+import { advanceTimers, openTab, pressButton, pressControl, submitText, typeText } from "../renderApp";
 
 /** Waits longer than the freeze of `useFrozenList` in every mode, and less than the timeout of the snackbar. */
 export function waitForListUpdate(): Promise<void> {
