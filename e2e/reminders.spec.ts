@@ -20,13 +20,13 @@ test("a new task asks for the permission, reminds, is snoozed, and is done after
 
   const [reminder] = await app.listNotifications();
   await app.advanceClockTo("2027-03-09T10:00");
-  await app.fireNotification(reminder.id, "snooze");
+  await app.fireNotification(reminder!.id, "snooze");
   await expect.poll(() => listUtcTimes(app)).toEqual(["09:15"]);
 
   await app.restart();
   const [snoozedReminder] = await app.listNotifications();
   await app.advanceClockTo("2027-03-09T10:16");
-  await app.fireNotification(snoozedReminder.id, "done");
+  await app.fireNotification(snoozedReminder!.id, "done");
 
   await expect(page.getByText("“Call the dentist” done")).toBeVisible();
   await expect.poll(async () => (await app.getDeviceState()).deliveredNotifications).toEqual([]);
@@ -38,7 +38,7 @@ test("a tap on a reminder opens its task", async ({ page, app }) => {
   });
   await expect.poll(() => listUtcTimes(app)).toEqual(["14:30"]);
 
-  await app.fireNotification((await app.listNotifications())[0].id, "open");
+  await app.fireNotification((await app.listNotifications())[0]!.id, "open");
 
   await expect(page.getByLabel("What needs doing?")).toHaveValue("Dentist");
 });

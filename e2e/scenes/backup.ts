@@ -2,17 +2,14 @@ import { createSampleData } from "../../dev/sampleData";
 import { toZonedTime } from "../../src/domain/timeZones";
 import { buildReceipt } from "../../test/builders";
 import { pickBackupFile } from "../support/backupFiles";
-import type { Scene, SceneContext } from "../support/scene";
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
+import { openSettings } from "../support/sceneSteps";
 
 const sampleData = createSampleData(toZonedTime(Date.parse("2027-03-09T08:41Z"), "Europe/Berlin"));
 
 function createBackupText(overrides: object = {}): string {
   const header = { format: "organiser-backup", version: 1, createdAt: "2027-02-25T17:30:00.000Z" };
   return JSON.stringify({ ...header, ...sampleData, photos: {}, ...overrides });
-}
-
-async function openSettings({ page, t }: SceneContext): Promise<void> {
-  await page.getByRole("button", { name: t("common.settings") }).click();
 }
 
 async function startBackup(context: SceneContext): Promise<void> {
@@ -48,14 +45,14 @@ export const scenes: Scene[] = [
   {
     name: "destination",
     device: { canSaveToDirectory: true },
-    modes: ["everyday", "simple"],
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       await startBackup(context);
       await context.page.getByText(context.t("backup.make.ready")).waitFor();
     },
   },
   {
-    name: "savedQuestion",
+    name: "saved-question",
     device: { canSaveToDirectory: false },
     async open(context) {
       await startBackup(context);
@@ -75,7 +72,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "summary",
-    modes: ["everyday", "simple"],
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       await startRestore(context, createBackupText());
       await context.page.getByText(context.t("backup.restore.question")).waitFor();
@@ -89,7 +86,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: "firstRun",
+    name: "first-run",
     data: "none",
     async open({ page, t }) {
       await pickBackupFile(

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 import { buildData, buildDocument } from "../../test/builders";
 import type { Scene, SceneContext } from "../support/scene";
+import { openTab } from "../support/sceneSteps";
 
 const LOCKED = { settings: { lockDocuments: true }, device: { authenticationResult: "failed" } } as const;
 
@@ -24,19 +25,20 @@ async function pressButton({ page }: SceneContext, name: string | RegExp): Promi
   await page.getByRole("button", { name, exact: true }).last().click();
 }
 
-async function openTab({ page, t }: SceneContext): Promise<void> {
-  await page.getByRole("tab", { name: t("common.modules.documents") }).click();
+async function openDocuments(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await openTab(context, "documents");
   await page.getByRole("heading", { name: t("common.modules.documents"), exact: true }).waitFor();
 }
 
 async function openNewDocument(context: SceneContext): Promise<void> {
-  await openTab(context);
+  await openDocuments(context);
   await pressButton(context, context.t("documents.new"));
   await context.page.getByRole("heading", { name: context.t("documents.new") }).waitFor();
 }
 
 async function openDocument(context: SceneContext, title: string): Promise<void> {
-  await openTab(context);
+  await openDocuments(context);
   await pressButton(context, new RegExp(`^${title},`));
   await context.page.getByRole("button", { name: context.t("documents.editor.save") }).waitFor();
 }
@@ -54,10 +56,10 @@ async function openRenewal(context: SceneContext): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: "list", open: openTab },
-  { name: "list-edge-cases", data: MANY_EXPIRING, open: openTab },
-  { name: "empty", data: "empty", open: openTab },
-  { name: "locked", ...LOCKED, open: openTab },
+  { name: "list", open: openDocuments },
+  { name: "list-edge-cases", data: MANY_EXPIRING, open: openDocuments },
+  { name: "empty", data: "empty", open: openDocuments },
+  { name: "locked", ...LOCKED, open: openDocuments },
   { name: "home-expiring", data: MANY_EXPIRING, isTall: true },
   {
     name: "home-all-in-order",
@@ -132,7 +134,7 @@ export const scenes: Scene[] = [
     name: "editor-locked",
     settings: { lockDocuments: true },
     async open(context) {
-      await openTab(context);
+      await openDocuments(context);
       await pressButton(context, context.t("lock.unlock"));
       await pressButton(context, /^Car insurance,/);
       await context.page.getByRole("button", { name: context.t("documents.editor.save") }).waitFor();

@@ -1,4 +1,4 @@
-import type { Scene, SceneContext } from "../support/scene";
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
 
 async function openModeStep({ page, t, mode, language }: SceneContext): Promise<void> {
   await page.getByRole("button", { name: t("common.continue") }).click();
@@ -17,8 +17,8 @@ async function openCurrencyStep(context: SceneContext): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: "language", data: "none" },
-  { name: "mode", data: "none", modes: ["everyday", "simple"], open: openModeStep },
-  { name: "currency", data: "none", modes: ["everyday", "simple"], open: openCurrencyStep },
+  { name: "mode", data: "none", modes: EVERYDAY_AND_SIMPLE, open: openModeStep },
+  { name: "currency", data: "none", modes: EVERYDAY_AND_SIMPLE, open: openCurrencyStep },
   {
     name: "contact",
     data: "none",

@@ -1,10 +1,10 @@
-import type { Scene } from "../support/scene";
+import { EVERYDAY_AND_SIMPLE, type Scene } from "../support/scene";
 
 export const scenes: Scene[] = [
-  { name: "overview", modes: ["everyday", "simple"] },
-  { name: "whole", modes: ["everyday", "simple"], isTall: true },
+  { name: "overview", modes: EVERYDAY_AND_SIMPLE },
+  { name: "whole", modes: EVERYDAY_AND_SIMPLE, isTall: true },
   { name: "student", modes: ["student"] },
-  { name: "empty", data: "empty", modes: ["everyday", "simple"] },
+  { name: "empty", data: "empty", modes: EVERYDAY_AND_SIMPLE },
   {
     name: "add-menu",
     async open({ page, t }) {

@@ -1,6 +1,7 @@
 import { createSampleReceipts } from "../../dev/samples/receipts";
 import { buildData, buildReceipt } from "../../test/builders";
 import type { Scene, SceneContext } from "../support/scene";
+import { openTab } from "../support/sceneSteps";
 
 const UNUSUAL_RECEIPTS = [
   buildReceipt({
@@ -20,8 +21,8 @@ const UNUSUAL_RECEIPTS = [
   }),
 ];
 
-async function openReceipts({ page, t }: SceneContext) {
-  await page.getByRole("tab", { name: t("common.modules.receipts") }).click();
+function openReceipts(context: SceneContext) {
+  return openTab(context, "receipts");
 }
 
 async function openNewReceipt(context: SceneContext) {

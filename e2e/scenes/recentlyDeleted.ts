@@ -1,8 +1,7 @@
 import { buildDocument, buildItem, buildList, buildReceipt, buildTask } from "../../test/builders";
 import { buildDataWithDeletions } from "../../test/deletedData";
-import type { Scene, SceneContext } from "../support/scene";
-
-const MODES = ["everyday", "simple"] as const;
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
+import { openSettings } from "../support/sceneSteps";
 
 const task = buildTask({ title: "Dentist" });
 const list = buildList({ name: "Barbecue" });
@@ -20,19 +19,20 @@ const data = buildDataWithDeletions(
   ],
 );
 
-async function openScreen({ page, t }: SceneContext) {
-  await page.getByRole("button", { name: t("common.settings") }).click();
+async function openScreen(context: SceneContext) {
+  const { page, t } = context;
+  await openSettings(context);
   await page.getByRole("button", { name: t("recentlyDeleted.title") }).click();
   await page.getByRole("heading", { name: t("recentlyDeleted.title") }).waitFor();
 }
 
 export const scenes: Scene[] = [
-  { name: "list", modes: MODES, data, open: openScreen },
+  { name: "list", modes: EVERYDAY_AND_SIMPLE, data, open: openScreen },
   { name: "locked", data, settings: { lockDocuments: true }, open: openScreen },
-  { name: "empty", modes: MODES, data: "empty", open: openScreen },
+  { name: "empty", modes: EVERYDAY_AND_SIMPLE, data: "empty", open: openScreen },
   {
     name: "actions",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     data,
     async open(context) {
       await openScreen(context);
@@ -41,7 +41,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "delete-all",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     data,
     async open(context) {
       await openScreen(context);

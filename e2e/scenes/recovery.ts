@@ -8,10 +8,10 @@ async function restartWithIndex({ app, page }: SceneContext, indexText: string |
 
 export const scenes: Scene[] = [
   { name: "unreadable", open: (context) => restartWithIndex(context, "{") },
-  { name: "newerVersion", open: (context) => restartWithIndex(context, '{"formatVersion":2}') },
-  { name: "missingIndex", open: (context) => restartWithIndex(context, null) },
+  { name: "newer-version", open: (context) => restartWithIndex(context, '{"formatVersion":2}') },
+  { name: "missing-index", open: (context) => restartWithIndex(context, null) },
   {
-    name: "startAgain",
+    name: "start-again",
     async open(context) {
       await restartWithIndex(context, null);
       await context.page.getByRole("button", { name: context.t("recovery.startAgain.action") }).click();
@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: "invalidRecord",
+    name: "invalid-record",
     data: buildData({ tasks: [buildTask({ title: "" })] }),
     open: ({ page, t }) =>
       page.getByText(t("recovery.invalidRecords", { count: 1 })).scrollIntoViewIfNeeded(),

@@ -1,10 +1,10 @@
 import { buildData, buildTask } from "../../test/builders";
-import type { Scene, SceneContext } from "../support/scene";
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
+import { openSettings } from "../support/sceneSteps";
 
-const BOTH_MODES = ["everyday", "simple"] as const;
-
-async function openSettings({ page, t }: SceneContext): Promise<void> {
-  await page.getByRole("button", { name: t("common.settings") }).click();
+async function openRemindersSection(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await openSettings(context);
   await page.getByRole("button", { name: t("reminders.help.title") }).scrollIntoViewIfNeeded();
 }
 
@@ -13,7 +13,7 @@ export const scenes: Scene[] = [
     name: "banner-off",
     data: "empty",
     device: { notificationPermission: "denied" },
-    modes: BOTH_MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     open: ({ page, t }) => page.getByText(t("reminders.banner.off")).waitFor(),
   },
   {
@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     name: "permission",
     data: "empty",
     device: { notificationPermission: "undetermined" },
-    modes: BOTH_MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open({ page, t }) {
       await page.getByRole("tab", { name: t("common.modules.tasks") }).click();
       await page
@@ -52,21 +52,21 @@ export const scenes: Scene[] = [
   },
   {
     name: "test-sent",
-    modes: BOTH_MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       const { page, t } = context;
-      await openSettings(context);
+      await openRemindersSection(context);
       await page.getByRole("button", { name: t("reminders.settings.sendTest") }).click();
       await page.getByText(t("reminders.settings.testSent")).waitFor();
     },
   },
   {
     name: "help",
-    modes: BOTH_MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     isTall: true,
     async open(context) {
       const { page, t } = context;
-      await openSettings(context);
+      await openRemindersSection(context);
       await page.getByRole("button", { name: t("reminders.help.title") }).click();
       await page.getByRole("heading", { name: t("reminders.help.title") }).waitFor();
     },

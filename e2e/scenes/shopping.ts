@@ -1,7 +1,6 @@
 import { buildData, buildItem, buildList } from "../../test/builders";
-import type { Scene, SceneContext } from "../support/scene";
-
-const MODES = ["everyday", "simple"] as const;
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
+import { openTab } from "../support/sceneSteps";
 
 const longList = buildList({ name: "Everything for Grandma’s ninetieth birthday in the garden" });
 const longTextData = buildData({
@@ -22,12 +21,12 @@ const finishedData = buildData({
   items: ["Bread", "Butter"].map((name) => buildItem({ listId: finishedList.id, name, checked: true })),
 });
 
-function openTab({ page, t }: SceneContext) {
-  return page.getByRole("tab", { name: t("common.modules.shopping") }).click();
+function openShopping(context: SceneContext) {
+  return openTab(context, "shopping");
 }
 
 async function openList(context: SceneContext) {
-  await openTab(context);
+  await openShopping(context);
   await context.page
     .getByRole("button", { name: /^(Weekend shop|Everything for)/ })
     .last()
@@ -36,7 +35,7 @@ async function openList(context: SceneContext) {
 }
 
 async function openNewListSheet(context: SceneContext) {
-  await openTab(context);
+  await openShopping(context);
   await context.page.getByRole("button", { name: context.t("shopping.newList") }).click();
 }
 
@@ -45,18 +44,18 @@ function getAddBar({ page, t }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: "lists", modes: MODES, open: openTab },
-  { name: "no-lists", modes: MODES, data: "empty", open: openTab },
-  { name: "new-list", modes: MODES, open: openNewListSheet },
-  { name: "list", modes: MODES, open: openList },
+  { name: "lists", modes: EVERYDAY_AND_SIMPLE, open: openShopping },
+  { name: "no-lists", modes: EVERYDAY_AND_SIMPLE, data: "empty", open: openShopping },
+  { name: "new-list", modes: EVERYDAY_AND_SIMPLE, open: openNewListSheet },
+  { name: "list", modes: EVERYDAY_AND_SIMPLE, open: openList },
   // In the German and Polish variants, this is Simple mode on the smallest screen.
   { name: "simple-list", modes: ["simple"], open: openList },
-  { name: "no-items", modes: MODES, data: buildData({ lists: [buildList()] }), open: openList },
-  { name: "all-ticked", data: finishedData, open: openList },
-  { name: "long-texts", modes: MODES, data: longTextData, open: openList },
+  { name: "no-items", modes: EVERYDAY_AND_SIMPLE, data: buildData({ lists: [buildList()] }), open: openList },
+  { name: "all-checked", data: finishedData, open: openList },
+  { name: "long-texts", modes: EVERYDAY_AND_SIMPLE, data: longTextData, open: openList },
   {
     name: "rejected-lines",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       await openList(context);
       await getAddBar(context).fill("Rice\n0 kg flour\n0,1234 kg saffron");
@@ -64,7 +63,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "menu",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       await openList(context);
       await context.page.getByRole("button", { name: context.t("shopping.menu.open"), exact: true }).click();
@@ -72,7 +71,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "item-editor",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       const { page, t } = context;
       await openList(context);

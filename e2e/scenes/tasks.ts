@@ -1,8 +1,8 @@
 import { buildCompletion, buildData, buildTask } from "../../test/builders";
-import type { Scene, SceneContext } from "../support/scene";
+import { EVERYDAY_AND_SIMPLE, type Scene, type SceneContext } from "../support/scene";
+import { openTab } from "../support/sceneSteps";
 import { swipe } from "../support/swipe";
 
-const MODES = ["everyday", "simple"] as const;
 const TABLET = "Blood pressure tablet";
 
 const tablet = buildTask({ title: TABLET, category: "medicine", repeat: "daily", dueAt: "2027-03-10T08:00" });
@@ -40,8 +40,13 @@ const customRuleData = buildData({
   ],
 });
 
-function openTab({ page, t }: SceneContext) {
-  return page.getByRole("tab", { name: t("common.modules.tasks") }).click();
+function openTasks(context: SceneContext) {
+  return openTab(context, "tasks");
+}
+
+async function openCompletedTasks(context: SceneContext) {
+  await openTasks(context);
+  await context.page.getByRole("radio", { name: context.t("tasks.filters.completed") }).click();
 }
 
 async function openTask(context: SceneContext, title: string) {
@@ -50,7 +55,7 @@ async function openTask(context: SceneContext, title: string) {
 }
 
 async function openNewTask(context: SceneContext) {
-  await openTab(context);
+  await openTasks(context);
   await context.page.getByRole("button", { name: context.t("tasks.newTask") }).click();
 }
 
@@ -66,7 +71,7 @@ function createSwipeScene(direction: "left" | "right"): Scene {
     isMidSwipe: true,
     data: missedData,
     async open(context) {
-      await openTab(context);
+      await openTasks(context);
       const row = context.page.getByRole("button", { name: new RegExp(`^${TABLET}`) });
       await swipe(row, direction, { distance: 150, releases: false });
     },
@@ -74,29 +79,23 @@ function createSwipeScene(direction: "left" | "right"): Scene {
 }
 
 export const scenes: Scene[] = [
-  { name: "list", modes: MODES, open: openTab },
-  { name: "list-empty", data: "empty", modes: MODES, open: openTab },
-  { name: "list-long-title", data: customRuleData, open: openTab },
+  { name: "list", modes: EVERYDAY_AND_SIMPLE, open: openTasks },
+  { name: "list-empty", data: "empty", modes: EVERYDAY_AND_SIMPLE, open: openTasks },
+  { name: "list-long-title", data: customRuleData, open: openTasks },
   {
     name: "list-all-done",
     data: buildData({ tasks: [buildTask({ status: "done" })] }),
-    open: openTab,
+    open: openTasks,
   },
   {
     name: "completed",
-    modes: MODES,
-    async open(context) {
-      await openTab(context);
-      await context.page.getByRole("radio", { name: context.t("tasks.filters.completed") }).click();
-    },
+    modes: EVERYDAY_AND_SIMPLE,
+    open: openCompletedTasks,
   },
   {
     name: "completed-empty",
     data: missedData,
-    async open(context) {
-      await openTab(context);
-      await context.page.getByRole("radio", { name: context.t("tasks.filters.completed") }).click();
-    },
+    open: openCompletedTasks,
   },
   createSwipeScene("right"),
   createSwipeScene("left"),
@@ -112,7 +111,7 @@ export const scenes: Scene[] = [
     name: "skip-question",
     data: missedData,
     async open(context) {
-      await openTab(context);
+      await openTasks(context);
       await context.page.getByRole("button", { name: context.t("tasks.actions.skip") }).click();
     },
   },
@@ -124,12 +123,12 @@ export const scenes: Scene[] = [
       await context.page.getByRole("checkbox", { checked: true }).waitFor({ state: "detached" });
     },
   },
-  { name: "home-dose-taken", data: takenData, modes: MODES },
-  { name: "home-nothing-today", data: "empty", modes: MODES },
+  { name: "home-dose-taken", data: takenData, modes: EVERYDAY_AND_SIMPLE },
+  { name: "home-nothing-today", data: "empty", modes: EVERYDAY_AND_SIMPLE },
   {
     name: "which-dose",
     data: missedData,
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
       await pressDone(context, TABLET);
       await context.page.getByRole("dialog").waitFor();
@@ -138,14 +137,14 @@ export const scenes: Scene[] = [
   {
     name: "later-dose",
     data: buildData({ tasks: [tablet], completions: takenData.completions }),
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     async open(context) {
-      await openTab(context);
+      await openTasks(context);
       await pressDone(context, TABLET);
       await context.page.getByRole("dialog").waitFor();
     },
   },
-  { name: "editor-new", modes: MODES, open: openNewTask },
+  { name: "editor-new", modes: EVERYDAY_AND_SIMPLE, open: openNewTask },
   {
     name: "editor-error",
     async open(context) {
@@ -162,7 +161,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "editor-new-medicine",
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     isTall: true,
     async open(context) {
       const { page, t, mode } = context;
@@ -179,7 +178,7 @@ export const scenes: Scene[] = [
   {
     name: "editor-medicine",
     data: takenData,
-    modes: MODES,
+    modes: EVERYDAY_AND_SIMPLE,
     isTall: true,
     open: (context) => openTask(context, TABLET),
   },

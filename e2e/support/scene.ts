@@ -4,6 +4,8 @@ import type { Language, Mode } from "../../src/domain/settings";
 import type { I18n } from "../../src/i18n/createI18n";
 import type { OpenOptions, PreviewApp } from "./PreviewApp";
 
+export const EVERYDAY_AND_SIMPLE = ["everyday", "simple"] as const;
+
 export interface SceneContext {
   page: Page;
   app: PreviewApp;
