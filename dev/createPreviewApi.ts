@@ -51,7 +51,6 @@ export function createPreviewApi(startApp: PreviewApi["startApp"]): PreviewApi {
       setAppStatus("active");
     },
     getDeviceState,
-    setAppStatus,
     listPhotoPaths: photoStorage.listPaths,
     storeData,
     setStorageIndex: (text) =>

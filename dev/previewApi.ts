@@ -1,7 +1,6 @@
 import type { AppData } from "../src/domain/appData";
 import type { Instant } from "../src/domain/dates";
 import type { NotificationResponse } from "../src/services/notifier";
-import type { AppStatus } from "../src/services/services";
 import type { DeviceSettings, DeviceState } from "./deviceState";
 
 /** `window.preview`: what the panel and the browser tests can do to the simulated phone. */
@@ -13,7 +12,7 @@ export interface PreviewApi {
   /** Applies `changes`, then foregrounds the app, as a return from the system settings does. */
   configureDevice(changes: Partial<DeviceSettings>): void;
   getDeviceState(): DeviceState;
-  setAppStatus(status: AppStatus): void;
+
   listPhotoPaths(): Promise<string[]>;
   /** Replaces the stored data, which the app reads at its next start. `hasPhotos` draws each referenced photo. */
   storeData(data: AppData, hasPhotos?: boolean): Promise<void>;

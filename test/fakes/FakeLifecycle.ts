@@ -2,7 +2,6 @@ import type { AppLifecycle, AppStatus } from "../../src/services/services";
 import type { FaultInjector } from "./FaultInjector";
 
 export class FakeLifecycle implements AppLifecycle {
-  isSplashScreenVisible = true;
   private readonly listeners = new Set<(status: AppStatus) => void>();
 
   constructor(private readonly faults: FaultInjector) {}
@@ -12,9 +11,7 @@ export class FakeLifecycle implements AppLifecycle {
     return () => void this.listeners.delete(listener);
   }
 
-  hideSplashScreen(): void {
-    this.isSplashScreenVisible = false;
-  }
+  hideSplashScreen(): void {}
 
   waitUntilIdle(): Promise<void> {
     return this.faults.runUncounted(() => undefined);

@@ -1,9 +1,8 @@
-import type { PhotoPicker, PhotoPickResult, PhotoSource } from "../../src/services/photos";
+import type { PhotoPicker, PhotoPickResult } from "../../src/services/photos";
 import type { FakeDevice } from "./fakeDevice";
 import type { FaultInjector } from "./FaultInjector";
 
 export class FakePhotoPicker implements PhotoPicker {
-  readonly requestedSources: PhotoSource[] = [];
   private readonly queuedResults: (PhotoPickResult | Error)[] = [];
 
   constructor(
@@ -11,15 +10,9 @@ export class FakePhotoPicker implements PhotoPicker {
     private readonly faults: FaultInjector,
   ) {}
 
-  /** The picker's copies that the app has not deleted: base64 contents by URI. */
-  get cachedPhotos(): Map<string, string> {
-    return this.device.pickerCache;
-  }
-
   /** With nothing queued, the user cancels. */
-  pickPhoto(source: PhotoSource): Promise<PhotoPickResult> {
+  pickPhoto(): Promise<PhotoPickResult> {
     return this.faults.runUncounted(() => {
-      this.requestedSources.push(source);
       const result = this.queuedResults.shift() ?? { status: "cancelled" };
       if (result instanceof Error) {
         throw result;
@@ -65,7 +58,7 @@ export class FakePhotoPicker implements PhotoPicker {
 }
 
 /** Returns `content` between the start and end markers of a JPEG file. */
-export function createJpegBase64(content: string): string {
+function createJpegBase64(content: string): string {
   return Buffer.concat([
     Buffer.from([0xff, 0xd8, 0xff, 0xe0]),
     Buffer.from(content),
