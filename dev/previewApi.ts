@@ -20,7 +20,7 @@ export interface PreviewApi {
   setStorageIndex(text: string | null): Promise<void>;
   /** Replaces the stored data with the sample data, and reloads the page. */
   loadSampleData(): Promise<void>;
-  /** Returns to a fresh install, and reloads the page. */
+  /** Returns to a new install, and reloads the page. */
   reset(): Promise<void>;
   /** Renders the app on a page that was opened with the `paused` query parameter. */
   startApp(): Promise<void>;

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("a deleted list comes back after a restart, with its ticks", async ({ page, app }) => {
+test("a deleted list comes back after a restart, with its checked items", async ({ page, app }) => {
   await app.open();
   await page.getByRole("button", { name: "Weekend shop, 3 of 8 ticked" }).click();
   await page.getByRole("button", { name: "More", exact: true }).click();

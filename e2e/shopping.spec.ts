@@ -60,7 +60,7 @@ test("a shared list pastes into another, and survives a restart", async ({ page,
   await expect(page.getByRole("button", { name: "Hardware, 3 of 11 ticked" })).toBeVisible();
 });
 
-test("three quick ticks far down a list hit their rows, and the list does not jump", async ({
+test("three quick toggles far down a list hit their rows, and the list does not jump", async ({
   page,
   app,
 }) => {

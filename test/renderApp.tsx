@@ -29,7 +29,7 @@ export async function launchApp(services: FakeServices): Promise<FakeServices> {
   return services;
 }
 
-/** Kills the app, and returns the services to pass to `launchApp`. */
+/** Terminates the app, and returns the services to pass to `launchApp`. */
 export function terminateApp(services: FakeServices): FakeServices {
   screen.unmount();
   return services.restart();

@@ -5,7 +5,7 @@ import { buildData, type DataOverrides } from "./builders";
 import { createFakeServices, type FakeServices, type FakeServicesOptions } from "./fakes/createFakeServices";
 
 export interface InstallOptions extends FakeServicesOptions {
-  /** Pass "none" for a fresh install, which starts at first run. */
+  /** Pass "none" for a new install, which starts at first run. */
   data?: DataOverrides | "none";
 }
 

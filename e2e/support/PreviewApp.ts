@@ -12,13 +12,13 @@ import { buildData } from "../../test/builders";
 const DEFAULT_TIME = "2027-03-09T09:41";
 
 export interface OpenOptions {
-  /** "none" is a fresh install, and "empty" is one that has finished first run. The default is "sample". */
+  /** "none" is a new install, and "empty" is one that has finished first run. The default is "sample". */
   data?: "none" | "empty" | "sample" | AppData;
-  /** Overrides the settings of `data`. A fresh install has no settings to override. */
+  /** Overrides the settings of `data`. A new install has no settings to override. */
   settings?: Partial<Settings>;
   /** The wall-clock time at which the clock starts running. */
   time?: LocalDateTime;
-  /** The notification permission defaults to "undetermined" on a fresh install, and otherwise to "granted". */
+  /** The notification permission defaults to "undetermined" on a new install, and otherwise to "granted". */
   device?: Partial<DeviceSettings>;
   /** False leaves the photos that `data` refers to missing. */
   hasPhotos?: boolean;

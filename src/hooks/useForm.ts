@@ -43,7 +43,7 @@ export function hasErrors<Draft>(errors: FieldErrors<Draft>): boolean {
   return Object.values(errors).some((message) => message !== undefined);
 }
 
-/** Holds the draft of an editor or a sheet. `Draft` must be serialisable as JSON. */
+/** Stores the draft of an editor or a sheet. `Draft` must be serialisable as JSON. */
 export function useForm<Draft extends object, Value>({
   createDraft,
   resumedDraft,

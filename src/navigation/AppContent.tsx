@@ -27,7 +27,7 @@ export function AppContent(): ReactNode {
   const i18n = useAppSelector(selectI18n);
   const appearanceSettings = useAppSelector(selectAppearanceSettings, shallowEqual);
   const isDataLoading = useAppSelector((state) => state.storage.status === "loading");
-  // A font that fails to load must not keep people from their reminders: the system font takes its place.
+  // A font that fails to load must not keep people from their reminders: the system font replaces it.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = !isDataLoading && (areFontsLoaded || fontError !== null);
 

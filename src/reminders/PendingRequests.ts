@@ -31,7 +31,7 @@ export class PendingRequests {
   }
 
   /**
-   * Schedules before it cancels, except to free a slot, so that a process killed midway leaves as many
+   * Schedules before it cancels, except to free a slot, so that a process terminated midway leaves as many
    * reminders as possible. Resolves to false when the system refused a request.
    */
   async replaceAll({ pendingIds, retainedIds, notifications, canSchedule }: Replacement): Promise<boolean> {

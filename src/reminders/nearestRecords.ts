@@ -31,7 +31,7 @@ const getHourContext = lruMemoize((hourIndex: number, timeZone: string, defaultR
   createReminderContext(toZonedTime(hourIndex * HOUR_MS, timeZone), defaultReminderTime),
 );
 
-/** A lower bound of a task's next reminder that holds all hour, so that not every plan evaluates every repeat rule. */
+/** A lower bound of a task's next reminder that is valid all hour, so that not every plan evaluates every repeat rule. */
 const getEarliestTime = weakMapMemoize(
   (hourContext: ReminderContext, task: Task): LocalDateTime =>
     takeValues(iterateTaskReminders(task, hourContext), 1)[0]?.localTime ?? NEVER,

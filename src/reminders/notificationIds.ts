@@ -19,7 +19,7 @@ export interface ParsedNotificationId {
 }
 
 /**
- * Returns `<record id>:<kind>:<fireAt>`. The system lists notifications by identifier alone, so it holds what
+ * Returns `<record id>:<kind>:<fireAt>`. The system lists notifications by identifier alone, so it contains what
  * is needed to judge one after a restart. Locking documents changes the kind, which retires those that name one.
  */
 export function createNotificationId(reminder: RecordReminder, { lockDocuments }: Settings): string {

@@ -156,7 +156,7 @@ describe("content", () => {
     });
   });
 
-  test("no notification holds a document number or a note", () => {
+  test("no notification contains a document number or a note", () => {
     const notifications = createPlan({
       tasks: [buildTask({ notes: "SECRET", earlyReminderMinutes: 60, remindAgain: true })],
       documents: [

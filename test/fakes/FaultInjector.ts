@@ -14,12 +14,12 @@ export class FaultInjector {
     this.failingOperation = this.operationCount + offset;
   }
 
-  /** The process is killed halfway through the `offset`th operation from now (1 is the next). */
+  /** The process is terminated halfway through the `offset`th operation from now (1 is the next). */
   stopAt(offset: number): void {
     this.stoppingOperation = this.operationCount + offset;
   }
 
-  /** Kills the process: its later calls have no effect and never settle. */
+  /** Terminates the process: its later calls have no effect and never settle. */
   stop(): void {
     this.hasStopped = true;
   }
@@ -48,16 +48,16 @@ export class FaultInjector {
   /** Runs a call that no fault targets, but that a stopped process cannot make. */
   async runUncounted<T>(perform: () => T): Promise<T> {
     if (this.hasStopped) {
-      return waitForever();
+      return createPendingPromise();
     }
     try {
       return perform();
     } catch (error) {
-      return this.hasStopped ? waitForever() : Promise.reject(error);
+      return this.hasStopped ? createPendingPromise() : Promise.reject(error);
     }
   }
 }
 
-function waitForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }

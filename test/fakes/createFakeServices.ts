@@ -39,7 +39,7 @@ export interface FakeServices extends Services {
   haptics: FakeHaptics;
   deviceLock: FakeDeviceLock;
   faults: FaultInjector;
-  /** Kills this process, and returns the services of a new one, with no faults, on the same device. */
+  /** Terminates this process, and returns the services of a new one, with no faults, on the same device. */
   restart(): FakeServices;
 }
 

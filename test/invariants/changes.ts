@@ -145,9 +145,9 @@ export const CHANGES: Record<string, Change> = {
     ),
   },
   "edit an item": { run: runThunk(saveItemEdit(item.id, { name: "Oat milk", quantity: 2, unit: "l" })) },
-  "tick an item": { run: commit(toggleItem({ itemId: item.id })) },
+  "check an item": { run: commit(toggleItem({ itemId: item.id })) },
   "uncheck all items": { run: commit(uncheckAllItems({ listId: list.id })) },
-  "clear ticked items": { run: remove("items", item) },
+  "clear checked items": { run: remove("items", item) },
   "delete a list with its items": { run: remove("lists", list) },
 
   "add a receipt with a photo": {

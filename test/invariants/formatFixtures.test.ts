@@ -63,7 +63,7 @@ test("the version 1 backup restores with every value and photo", async () => {
   expect(getBackedUpData(await readStoredData(services), services)).toEqual(getFileContents(backupText));
 });
 
-test("a backup of the restored data holds the same values and photos", async () => {
+test("a backup of the restored data contains the same values and photos", async () => {
   const { store, services } = await restoreIntoNewInstall(backupText);
 
   expect(getFileContents(await exportBackupText(store, services))).toEqual(getFileContents(backupText));

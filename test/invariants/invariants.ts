@@ -3,7 +3,7 @@ import { expectNotificationsToMatch } from "../notifications";
 import type { RunningApp } from "../startStore";
 import { readStoredData } from "../storedData";
 
-/** What holds whenever the app is idle: it shows what is stored, with its photos and its notifications. */
+/** The invariants of an idle app: it shows what is stored, with its photos and its notifications. */
 export async function expectInvariants({ store, services }: RunningApp): Promise<void> {
   const { data, storage } = store.getState();
   expect(storage).toMatchObject({ status: "ready", invalidRecordCount: 0 });
@@ -12,7 +12,7 @@ export async function expectInvariants({ store, services }: RunningApp): Promise
   expectNotificationsToMatch(services, data);
 }
 
-/** What also holds after a start-up, which removes whatever a failure left behind. */
+/** The further invariants after a start-up, which removes whatever a failure left behind. */
 export function expectNoStrayFiles({ store, services }: RunningApp): void {
   expect(new Set(services.photoStorage.files.keys())).toEqual(collectPhotoPaths(store.getState().data));
   expect(services.files.listExportUris()).toEqual([]);

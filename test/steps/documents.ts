@@ -32,7 +32,7 @@ export async function openDocument(title: string): Promise<void> {
   await pressButton(new RegExp(`^${title},`));
 }
 
-/** `text` is in the order of the fake phone's region: day, month, year. */
+/** `text` is in the order of the fake device's region: day, month, year. */
 export async function enterExpiryDate(text: string): Promise<void> {
   await pressButton(/^(Expiry date|New expiry date),/);
   await submitText("Type a date", text);

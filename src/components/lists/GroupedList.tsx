@@ -46,7 +46,7 @@ function getEntryType<Item extends { id: string }>(entry: ListEntry<Item>): stri
   return isSection(entry) ? "section" : "item";
 }
 
-// By default FlashList holds the visible rows in place, which hides a row that is inserted at the top.
+// By default FlashList keeps the visible rows at their position, which hides a row that is inserted at the top.
 const SCROLL_ANCHOR_DISABLED = { disabled: true };
 
 /** The virtualised list of every screen: labelled sections, each drawn as a card of rows. */

@@ -4,7 +4,7 @@ import type { Settings } from "../settings";
 
 export type BackupCollectionName = Exclude<CollectionName, "deletedRecords">;
 
-/** What a backup holds, apart from the photo files. */
+/** The contents of a backup, apart from the photo files. */
 export interface BackupContents extends Pick<Collections, BackupCollectionName> {
   readonly settings: Settings;
 }

@@ -94,7 +94,7 @@ describe("pasted lines", () => {
     ]);
   });
 
-  test("a checklist keeps its ticks", () => {
+  test("a checklist keeps its checked state", () => {
     const { items } = parseItemText("- [x] Milk\n- [ ] Bread\n✅ Eggs\n☐ Rice", "en");
 
     expect(items.map((item) => item.checked)).toEqual([true, false, true, false]);

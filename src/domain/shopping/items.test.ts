@@ -30,18 +30,18 @@ describe("adding an item", () => {
     ],
     ["ignores the items of other lists", { listId: "other" }, "milk", [{ quantity: 1 }, { listId: LIST.id }]],
     [
-      "unticks and keeps the quantity",
+      "unchecks and keeps the quantity",
       { quantity: 6, checked: true },
       "milk",
       [{ quantity: 6, checked: false }],
     ],
     [
-      "unticks with a typed quantity",
+      "unchecks with a typed quantity",
       { quantity: 6, checked: true },
       "2 milk",
       [{ quantity: 2, checked: false }],
     ],
-    ["ticks what a pasted list has ticked", {}, "[x] Milk ×1", [{ quantity: 1, checked: true }]],
+    ["checks an item that a pasted list has checked", {}, "[x] Milk ×1", [{ quantity: 1, checked: true }]],
   ])("%s", (_title, existingItem, text, expectedItems) => {
     expect(addText(buildListData(existingItem), text).items).toMatchObject(expectedItems);
   });
@@ -60,7 +60,7 @@ describe("suggestions", () => {
     expect(suggestNames(itemHistory, "", [{ name: "BUTTER" }])).toEqual(["Rice"]);
   });
 
-  test("a corrected name takes the place of the mistyped one", () => {
+  test("a corrected name replaces the mistyped one", () => {
     const data = addText(buildListData(), "Buter");
     const fields = { name: "Butter", quantity: 1 };
 

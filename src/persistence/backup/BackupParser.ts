@@ -47,7 +47,7 @@ export class BackupParser {
   private settings?: Settings;
   private recordCount = 0;
   private photoCount = 0;
-  /** Held back until the format and the version are known, because either would be the real cause. */
+  /** Deferred until the format and the version are known, because either would be the real cause. */
   private recordError?: BackupError;
 
   constructor(private readonly context: ParseContext) {}

@@ -9,7 +9,7 @@ import { reportProgress, type ProgressOptions } from "./progress";
 
 /** A valid backup whose photos are on disk, under new names that no stored record refers to yet. */
 export interface StagedBackup extends ParsedBackup {
-  /** Photos that a record referred to, but that the file lacks or holds in an unreadable form. */
+  /** Photos that a record referred to, but that the file lacks or contains in an unreadable form. */
   missingPhotoCount: number;
 }
 

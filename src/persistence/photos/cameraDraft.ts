@@ -16,7 +16,7 @@ const cameraDraftSchema = z.object({
   importedPaths: z.array(photoPathSchema),
 });
 
-/** An editor's state while the camera or the gallery is open, when Android may kill the app. */
+/** An editor's state while the camera or the gallery is open, when Android may terminate the app. */
 export type CameraDraft = z.infer<typeof cameraDraftSchema>;
 
 export function writeCameraDraft(storage: KeyValueStorage, draft: CameraDraft): Promise<void> {

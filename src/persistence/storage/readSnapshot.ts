@@ -11,7 +11,7 @@ import type { KeyValueStorage } from "../../services/keyValueStorage";
 import type { Page, PageTable } from "./pages";
 import { getPageKey, type StorageIndex } from "./storageFormat";
 
-/** The committed data, and the pages that hold it. */
+/** The committed data, and the pages that contain it. */
 export interface Snapshot {
   data: AppData;
   pageTable: PageTable;

@@ -49,7 +49,7 @@ async function discardChanges() {
   await pressButton("Discard changes");
 }
 
-/** Holds back the next import, and returns the function that lets it finish. */
+/** Suspends the next import, and returns the function that lets it finish. */
 function suspendImport({ photoStorage }: FakeServices) {
   const importImage = photoStorage.importImage.bind(photoStorage);
   let resolveImport = () => {};
@@ -60,7 +60,7 @@ function suspendImport({ photoStorage }: FakeServices) {
   return () => runDeviceEvent(resolveImport);
 }
 
-/** The files on disk are exactly those that the stored records refer to, and hold `expectedContents`. */
+/** The files on disk are exactly those that the stored records refer to, and contain `expectedContents`. */
 async function expectStoredPhotos(services: FakeServices, expectedContents: string[]) {
   const { files } = services.photoStorage;
   expect(new Set(files.keys())).toEqual(collectPhotoPaths(await readStoredData(services)));
@@ -200,8 +200,8 @@ describe("messages", () => {
   });
 });
 
-describe("killed process", () => {
-  async function openCameraForever(services: FakeServices, buttonName: string) {
+describe("terminated process", () => {
+  async function openCameraWithoutResult(services: FakeServices, buttonName: string) {
     jest.spyOn(services.photoPicker, "pickPhoto").mockReturnValue(new Promise(() => {}));
     await pressButton(buttonName);
   }
@@ -211,7 +211,7 @@ describe("killed process", () => {
     await typeText("Number", "C01X04821");
     const front = await takePhoto(firstProcess);
     await pressButton("More options");
-    await openCameraForever(firstProcess, "Take a photo, Photo of the back");
+    await openCameraWithoutResult(firstProcess, "Take a photo, Photo of the back");
     const back = firstProcess.photoPicker.setPendingPhoto().base64;
 
     const services = await restartApp(firstProcess);
@@ -228,7 +228,7 @@ describe("killed process", () => {
     const firstProcess = await startEditingPassport();
     await replacePhoto(firstProcess);
     await pressButton("Replace");
-    await openCameraForever(firstProcess, "Take a photo");
+    await openCameraWithoutResult(firstProcess, "Take a photo");
 
     const services = await restartApp(firstProcess);
     await discardChanges();

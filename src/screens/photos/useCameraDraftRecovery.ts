@@ -9,7 +9,7 @@ export interface CameraDraftParams {
   cameraDraft?: RecoveredCameraDraft;
 }
 
-/** Reopens the editor that was waiting for a photo when Android killed the app. Call it from the stack's first screen. */
+/** Reopens the editor that was waiting for a photo when Android terminated the app. Call it from the stack's first screen. */
 export function useCameraDraftRecovery(): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -31,7 +31,7 @@ export interface PhotoForm<Draft> extends Form<Draft> {
 
 /**
  * `useForm` for a stack screen with photos. It removes every file that it imported and no saved record
- * refers to, makes `submit` wait for an import, and resumes a draft after Android has killed the app.
+ * refers to, makes `submit` wait for an import, and resumes a draft after Android has terminated the app.
  */
 export function usePhotoForm<Draft extends PhotoDraft, Value>(
   options: FormOptions<Draft, Value>,

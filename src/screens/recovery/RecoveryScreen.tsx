@@ -16,7 +16,7 @@ import { useRestoreBackup } from "../backup/useRestoreBackup";
 import { useSingleRun } from "../backup/useSingleRun";
 import { Screen } from "../shared/Screen";
 
-/** Takes the place of the app while the stored data cannot be loaded. Nothing here writes without a confirmation. */
+/** Replaces the app while the stored data cannot be loaded. Nothing here writes without a confirmation. */
 export function RecoveryScreen(): ReactNode {
   const { t } = useI18n();
   const dispatch = useAppDispatch();

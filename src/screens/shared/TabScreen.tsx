@@ -10,7 +10,7 @@ import { Screen, type ScreenProps } from "./Screen";
 interface TabScreenProps extends Omit<ScreenProps, "header" | "hasTabBar"> {
   title: string;
   overline?: string;
-  /** Takes the place of the search icon. */
+  /** Replaces the search icon. */
   headerAction?: IconAction;
 }
 

@@ -38,7 +38,7 @@ async function chooseFromMenu(name) {
 }
 
 describe("the add bar", () => {
-  test("adds to the same name and unit, unticks a ticked item, and keeps another unit apart", async () => {
+  test("adds to the same name and unit, unchecks a checked item, and keeps another unit apart", async () => {
     await openList([MILK, CHECKED_BREAD]);
 
     await submitText(ADD_BAR, " milk  ×1 l");
@@ -91,7 +91,7 @@ describe("the add bar", () => {
   });
 });
 
-describe("a tick", () => {
+describe("a toggle", () => {
   test("is stored at once", async () => {
     const services = await openList([MILK]);
 
@@ -170,7 +170,7 @@ describe("the menus", () => {
     expect(getRowNames()).toEqual(["Bread, ×1"]);
   });
 
-  test("clearing ticked items obeys the confirmation setting, and can be undone", async () => {
+  test("clearing checked items obeys the confirmation setting, and can be undone", async () => {
     await openList([MILK, CHECKED_BREAD], { confirmDelete: true });
 
     await chooseFromMenu("Clear ticked items");
@@ -181,7 +181,7 @@ describe("the menus", () => {
     expect(getRowNames()).toEqual(["Bread, ×1", "Milk, ×2 l"]);
   });
 
-  test("Uncheck all leaves no tick", async () => {
+  test("Uncheck all leaves no checked item", async () => {
     await openList([MILK, CHECKED_BREAD]);
 
     await chooseFromMenu("Uncheck all");

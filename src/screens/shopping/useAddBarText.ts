@@ -32,7 +32,7 @@ function getRejectionMessage(
     : i18n.t("shopping.addBar.rejected", { count: rejectedLines.length, reason });
 }
 
-/** Holds the text of the add bar. A line that is rejected, or whose write fails, stays in it. */
+/** Stores the text of the add bar. A line that is rejected, or whose write fails, stays in it. */
 export function useAddBarText(saveItems: (items: ItemInput[]) => Promise<boolean>): AddBarText {
   const i18n = useI18n();
   const [{ text, error }, setState] = useState<{ text: string; error?: string }>({ text: "" });

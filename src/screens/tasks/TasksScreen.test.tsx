@@ -36,7 +36,7 @@ test("a task becomes overdue as time passes", async () => {
   expect(listHeadings()).toEqual(["Tasks", "Overdue"]);
 });
 
-test("a ticked task is stored at once, with a haptic, and shows its tick before it leaves", async () => {
+test("a completed task is stored at once, with a haptic, and stays checked before it is removed", async () => {
   const services = await renderTasksTab([{ title: "Dentist" }]);
 
   await pressControl("checkbox", "Dentist");

@@ -127,6 +127,6 @@ async function appendContents(source: File, destination: File): Promise<void> {
   }
   // A document provider is free to ignore the append mode, which would leave only the last chunk.
   if (destination.size !== source.size) {
-    throw new Error(`${destination.uri} holds ${destination.size} bytes, expected ${source.size}`);
+    throw new Error(`${destination.uri} contains ${destination.size} bytes, expected ${source.size}`);
   }
 }

@@ -58,7 +58,7 @@ describe("importImage", () => {
     expect(await new File(devicePhotoStorage.getUri(PATH)).text()).toBe("jpeg");
   });
 
-  test("deletes the picker's copy, which holds the location data", async () => {
+  test("deletes the picker's copy, which contains the location data", async () => {
     const { source } = pickImage(300, 200);
 
     await devicePhotoStorage.importImage(source.uri, PATH);

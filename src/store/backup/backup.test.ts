@@ -47,7 +47,7 @@ describe("making a backup", () => {
     });
   });
 
-  test("no write holds more than one photo, and every photo comes back byte for byte", async () => {
+  test("no write contains more than one photo, and every photo comes back byte for byte", async () => {
     const photos = Array.from({ length: 20 }, (_, index) =>
       Buffer.alloc(300_000, `${index}\xff`, "latin1").toString("base64"),
     );

@@ -10,7 +10,7 @@ export const selectLoadFailure = ({ storage }: RootState): LoadFailure | undefin
 export const selectInvalidRecordCount = ({ storage }: RootState): number =>
   storage.status === "ready" ? storage.invalidRecordCount : 0;
 
-/** True while the phone holds stored data that the state does not. */
+/** True while the storage contains data that the state does not. */
 export const selectHasUnreadData = (state: RootState): boolean =>
   selectLoadFailure(state) !== undefined || selectInvalidRecordCount(state) > 0;
 

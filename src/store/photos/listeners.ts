@@ -4,7 +4,7 @@ import { removePhotos } from "../../persistence/photos/releasedPhotos";
 import { setLoadedData } from "../core/actions";
 import type { StartListening } from "../storeTypes";
 
-/** Removes the files that a killed process left behind, but only after a start-up without any fault. */
+/** Removes the files that a terminated process left behind, but only after a start-up without any fault. */
 export function addPhotoListeners(startListening: StartListening): void {
   startListening({
     actionCreator: setLoadedData,

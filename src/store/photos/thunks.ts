@@ -74,7 +74,7 @@ export function releaseDraftPhotos(paths: readonly string[]): AppThunk<Promise<v
   };
 }
 
-/** Resolves to the draft that a killed process left, and removes it, so that it reopens only once. Never rejects. */
+/** Resolves to the draft that a terminated process left, and removes it, so that it reopens only once. Never rejects. */
 export function takeCameraDraft(): AppThunk<Promise<RecoveredCameraDraft | undefined>> {
   return async (_dispatch, _getState, { services: { storage, photoPicker } }) => {
     const cameraDraft = await readCameraDraft(storage).catch(() => undefined);

@@ -85,7 +85,7 @@ describe("after a commit", () => {
   });
 
   test.each(["ios", "android"])(
-    "%s never holds more than its limit while every request is replaced",
+    "%s never exceeds its limit while every request is replaced",
     async (platform) => {
       const { services, notifier, store, dispatch } = await startScheduler({
         platform,
