@@ -12,8 +12,8 @@ import { selectToday } from "../../../store/core/selectors";
 import { completeTask, reopenTask } from "../../../store/tasks/completionThunks";
 import { selectLatestCompletions } from "../../../store/tasks/selectors";
 import { SPACING } from "../../../theme/tokens";
+import { useFrozenList } from "../useFrozenList";
 import { usePostponeActions, type TaskAction } from "../usePostponeActions";
-import { useRowHold } from "../useRowHold";
 import { useDoseDetail } from "../useTaskDetails";
 
 interface OccurrenceActionsProps {
@@ -31,7 +31,7 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
   const latestCompletion = useAppSelector((state) => selectLatestCompletions(state).get(task.id));
   const doseDetail = useDoseDetail(task);
   // The second press of a double tap must meet the same occurrence as the first.
-  const { shownValue: shownTask, holdRow } = useRowHold(task);
+  const { shownValue: shownTask, markToggled } = useFrozenList(task);
   const postponeActions = usePostponeActions(shownTask);
 
   const doneAction: TaskAction = {
@@ -59,7 +59,7 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
         <View style={styles.actions}>
           {actions.map(({ onPress, ...action }) => {
             const runAction = (): void => {
-              holdRow(task.id);
+              markToggled(task.id);
               closeAfter(onPress());
             };
             return (
