@@ -110,7 +110,7 @@ export function ScreenLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
-  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   bottomArea: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
   floating: {
     gap: SPACING.sm,
