@@ -5,6 +5,7 @@ import type { Tone } from "../../theme/colors";
 import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
+import { ActionRow } from "../controls/ActionRow";
 import type { UserAction } from "../controls/Button";
 import { InlineButton } from "../controls/InlineButton";
 import { Icon, type IconName } from "../Icon";
@@ -32,11 +33,11 @@ export function Banner({ tone, icon, message, actions = [] }: BannerProps): Reac
           {message}
         </AppText>
       </View>
-      <View style={styles.actions}>
+      <ActionRow>
         {actions.map((action) => (
           <InlineButton key={action.label} {...action} color={tone} />
         ))}
-      </View>
+      </ActionRow>
     </View>
   );
 }
@@ -60,11 +61,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    flexShrink: 1,
-    justifyContent: "flex-end",
-    marginLeft: "auto",
-  },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { getEntranceStyle } from "../../theme/motion";
 import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
+import { ActionRow } from "../controls/ActionRow";
 import type { UserAction } from "../controls/Button";
 import { InlineButton } from "../controls/InlineButton";
 
@@ -28,11 +29,11 @@ export function Snackbar({ message, actions }: SnackbarProps): ReactNode {
       <AppText color="inverseText" style={styles.message}>
         {message}
       </AppText>
-      <View style={styles.actions}>
+      <ActionRow>
         {actions.map((action) => (
           <InlineButton key={action.label} {...action} color="inversePrimary" />
         ))}
-      </View>
+      </ActionRow>
     </Animated.View>
   );
 }
@@ -46,11 +47,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   message: { flexGrow: 1, flexBasis: "60%", paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    flexShrink: 1,
-    justifyContent: "flex-end",
-    marginLeft: "auto",
-  },
 });

@@ -4,15 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
+import { ActionRow } from "../controls/ActionRow";
 import { IconButton, type IconAction } from "../controls/IconButton";
 
 function HeaderActions({ actions }: { actions: readonly IconAction[] }): ReactNode {
   return (
-    <View style={styles.actions}>
+    <ActionRow>
       {actions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
-    </View>
+    </ActionRow>
   );
 }
 
@@ -93,13 +94,6 @@ const styles = StyleSheet.create({
   },
   titles: { flexShrink: 1, paddingBottom: SPACING.xs },
   screenTitle: { flexShrink: 1 },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    flexShrink: 1,
-    justifyContent: "flex-end",
-    marginLeft: "auto",
-  },
   navigationBar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: SPACING.xs },
   barTitle: { flex: 1 },
   wrappingBarTitle: { flexShrink: 1, paddingHorizontal: SPACING.md },
