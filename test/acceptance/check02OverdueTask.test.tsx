@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { listHeadings, openTab, pressButton, renderApp } from "../renderApp";
-import { getTaskRow, pickDate, startFirstTask } from "../steps/tasks";
+import { pickDate } from "../steps/pickers";
+import { getTaskRow, startFirstTask } from "../steps/tasks";
 
 test("a task due yesterday is under Overdue, and Home counts it", async () => {
   await renderApp({ now: "2027-01-13T12:00" });

@@ -1,5 +1,6 @@
 import { pressButton, renderApp } from "../renderApp";
-import { getTaskRow, pickDate, pickOption, startFirstTask, toggleTask } from "../steps/tasks";
+import { pickDate, pickOption } from "../steps/pickers";
+import { getTaskRow, startFirstTask, toggleTask } from "../steps/tasks";
 
 test("a monthly task of 31 January falls on 28 February, then on 31 March", async () => {
   await renderApp({ now: "2027-01-13T12:00" });

@@ -4,7 +4,8 @@ import type { PersonalDocument } from "../../src/domain/documents/document";
 import { getPhotoPaths } from "../../src/domain/photoReferences";
 import type { DataOverrides } from "../builders";
 import type { FakeServices } from "../fakes/createFakeServices";
-import { openTab, pressButton, pressControl, renderApp, submitText } from "../renderApp";
+import { openTab, pressButton, pressControl, renderApp } from "../renderApp";
+import { pickDate } from "./pickers";
 
 /** The contents of each photo that `renderWithDocument` stores. */
 export const STORED_PHOTO = "c3RvcmVk";
@@ -34,8 +35,7 @@ export async function openDocument(title: string): Promise<void> {
 
 /** `text` is in the order of the fake device's region: day, month, year. */
 export async function enterExpiryDate(text: string): Promise<void> {
-  await pressButton(/^(Expiry date|New expiry date),/);
-  await submitText("Type a date", text);
+  await pickDate(/^(Expiry date|New expiry date),/, text);
 }
 
 export function isEditorOpen(): boolean {

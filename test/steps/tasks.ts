@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTimers, openTab, pressButton, pressControl, submitText, typeText } from "../renderApp";
+import { advanceTimers, openTab, pressButton, pressControl, typeText } from "../renderApp";
 
 /** Waits longer than the freeze of `useFrozenList` in every mode, and less than the timeout of the snackbar. */
 export function waitForListUpdate(): Promise<void> {
@@ -37,19 +37,4 @@ export async function startFirstTask(title: string): Promise<void> {
   await openTab("Tasks");
   await pressButton("Add your first task");
   await typeText("What needs doing?", title);
-}
-
-export async function pickDate(rowName: RegExp, date: string): Promise<void> {
-  await pressButton(rowName);
-  await submitText("Type a date", date);
-}
-
-export async function pickTime(rowName: RegExp, time: string): Promise<void> {
-  await pressButton(rowName);
-  await submitText("Type a time", time);
-}
-
-export async function pickOption(rowName: RegExp, option: string): Promise<void> {
-  await pressButton(rowName);
-  await pressControl("radio", option);
 }

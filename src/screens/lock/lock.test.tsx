@@ -14,6 +14,7 @@ import {
   typeText,
 } from "../../../test/renderApp";
 import { isEditorOpen, openDocument, renderWithDocument } from "../../../test/steps/documents";
+import { leaveAppFor } from "../../../test/steps/lifecycle";
 import { readStoredData } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 
@@ -30,12 +31,6 @@ async function openUnlockedEditor() {
   await pressUnlock(services);
   await openDocument("Passport");
   return services;
-}
-
-function leaveAppFor({ lifecycle, clock }: FakeServices, minuteCount: number) {
-  lifecycle.emit("background");
-  clock.advanceBy(minuteCount * MINUTE_MS);
-  lifecycle.emit("active");
 }
 
 async function toggleLockSetting() {
@@ -110,7 +105,7 @@ describe("cover", () => {
     const services = await openUnlockedEditor();
     await typeText("Note", "Half a sent");
 
-    await runDeviceEvent(() => leaveAppFor(services, 2));
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
     expect(screen.queryByLabelText("Note")).toBeNull();
     await pressUnlock(services);
 
@@ -120,7 +115,7 @@ describe("cover", () => {
   test("going back from the cover asks before it discards the draft", async () => {
     const services = await openUnlockedEditor();
     await typeText("Note", "Half a sent");
-    await runDeviceEvent(() => leaveAppFor(services, 2));
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
 
     await pressButton("Back");
 
@@ -131,7 +126,7 @@ describe("cover", () => {
     const services = await openUnlockedEditor();
     await pressButton(/^Expiry date,/);
 
-    await runDeviceEvent(() => leaveAppFor(services, 2));
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
 
     expect(screen.queryByLabelText("Type a date")).toBeNull();
   });
@@ -142,7 +137,7 @@ describe("cover", () => {
     await pressButton("View the photo");
     expect(screen.getByRole("img", { name: "Photo" })).toBeOnTheScreen();
 
-    await runDeviceEvent(() => leaveAppFor(services, 2));
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
 
     expect(screen.queryByRole("img", { name: "Photo" })).toBeNull();
   });
@@ -150,7 +145,7 @@ describe("cover", () => {
   test("five minutes in the camera do not relock", async () => {
     const services = await openUnlockedEditor();
     jest.spyOn(services.photoPicker, "pickPhoto").mockImplementation(async () => {
-      leaveAppFor(services, 5);
+      leaveAppFor(services, 5 * MINUTE_MS);
       return { status: "cancelled" };
     });
 

@@ -7,13 +7,13 @@ import {
   launchApp,
   openTab,
   pressButton,
-  submitText,
   renderApp,
   restartApp,
   runDeviceEvent,
   terminateApp,
   typeText,
 } from "../../../test/renderApp";
+import { pickTime } from "../../../test/steps/pickers";
 import { readStoredData } from "../../../test/storedData";
 
 const OFF_BANNER = /^Reminders are off/;
@@ -168,8 +168,7 @@ describe("the task editor", () => {
 
   test("a new time saved with a double tap leaves one notification after a restart", async () => {
     const services = await openEditor({ dueAt: "2027-01-13T16:00" });
-    await pressButton("Time, 16:00");
-    await submitText("Type a time", "17:50");
+    await pickTime("Time, 16:00", "17:50");
     const saveButton = screen.getByRole("button", { name: "Save task" });
 
     await runDeviceEvent(() => [1, 2].forEach(() => fireEvent.press(saveButton)));
@@ -186,9 +185,7 @@ describe("Settings", () => {
       data: { tasks: [buildTask({ allDay: true, dueAt: "2027-01-15T00:00" })] },
     });
     await pressButton("Settings");
-    await pressButton("All-day tasks remind at, 09:00");
-
-    await submitText("Type a time", "07:30");
+    await pickTime("All-day tasks remind at, 09:00", "07:30");
 
     expect(listPendingTimes(services)).toEqual(["2027-01-15T07:30"]);
   });

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { buildCompletion, buildTask } from "../../../test/builders";
 import { pressButton, pressControl, renderApp, runDeviceEvent, setLocalTime } from "../../../test/renderApp";
+import { pickTime } from "../../../test/steps/pickers";
 import {
   getTaskRow,
   openTask,
-  pickTime,
   startFirstTask,
   toggleTask,
   waitForListUpdate,

@@ -1,6 +1,6 @@
 import { buildDocument, buildTask } from "../../../test/builders";
-import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import { flushPromises, startStore } from "../../../test/startStore";
+import { leaveAppFor } from "../../../test/steps/lifecycle";
 import { createInstall } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 import { updateSettings } from "../core/actions";
@@ -21,13 +21,6 @@ async function startUnlocked() {
   app.services.deviceLock.queueResult("succeeded");
   await app.store.dispatch(unlockDocuments());
   return app;
-}
-
-function leaveAppFor({ lifecycle, clock }: FakeServices, durationMs: number) {
-  lifecycle.emit("inactive");
-  lifecycle.emit("background");
-  clock.advanceBy(durationMs);
-  lifecycle.emit("active");
 }
 
 test("with the lock off, unlocking succeeds without a prompt", async () => {

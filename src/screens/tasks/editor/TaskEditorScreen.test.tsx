@@ -12,7 +12,8 @@ import {
   setLocalTime,
   typeText,
 } from "../../../../test/renderApp";
-import { openTask, pickDate, pickOption, pickTime, startFirstTask } from "../../../../test/steps/tasks";
+import { pickDate, pickOption, pickTime } from "../../../../test/steps/pickers";
+import { openTask, startFirstTask } from "../../../../test/steps/tasks";
 import { readStoredData } from "../../../../test/storedData";
 
 test("an edited time saved twice leaves one task and one notification after a restart", async () => {
