@@ -16,15 +16,12 @@ export interface StoredNotification {
 /** The settings of the simulated phone, which the panel and the browser tests can change. */
 export interface DeviceSettings {
   notificationPermission: NotificationPermission;
-  /** What the user answers when the app requests the "undetermined" notification permission. */
-  notificationPromptResult: "granted" | "denied";
   cameraPermission: "granted" | "denied";
   galleryPermission: "granted" | "denied";
   authenticationResult: AuthenticationResult;
   isScreenReaderEnabled: boolean;
   hasDialler: boolean;
   canSaveToDirectory: boolean;
-  failsStorageReads: boolean;
   failsStorageWrites: boolean;
 }
 
@@ -34,27 +31,21 @@ export interface DeviceState extends DeviceSettings {
   actionLabels: Record<NotificationAction, string>;
   lastSharedText?: string;
   lastDialledNumber?: string;
-  systemSettingsOpenCount: number;
-  isAppSwitcherProtected: boolean;
 }
 
 const STORAGE_KEY = "nidelo-preview-device";
 const INITIAL_STATE: DeviceState = {
   notificationPermission: "undetermined",
-  notificationPromptResult: "granted",
   cameraPermission: "granted",
   galleryPermission: "granted",
   authenticationResult: "succeeded",
   isScreenReaderEnabled: false,
   hasDialler: true,
   canSaveToDirectory: true,
-  failsStorageReads: false,
   failsStorageWrites: false,
   pendingNotifications: [],
   deliveredNotifications: [],
   actionLabels: { done: "Done", snooze: "Snooze" },
-  systemSettingsOpenCount: 0,
-  isAppSwitcherProtected: false,
 };
 
 const listeners = new Set<() => void>();

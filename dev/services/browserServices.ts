@@ -26,7 +26,6 @@ const links: SystemLinks = {
     showSystemMessage(`A phone would open the dialler with ${phoneNumber}`);
   },
   async openSystemSettings() {
-    updateDeviceState({ systemSettingsOpenCount: getDeviceState().systemSettingsOpenCount + 1 });
     showSystemMessage("A phone would open its settings");
   },
 };
@@ -34,7 +33,7 @@ const links: SystemLinks = {
 const deviceLock: DeviceLock = {
   isAvailable: async () => getDeviceState().authenticationResult !== "unavailable",
   authenticate: async () => getDeviceState().authenticationResult,
-  setAppSwitcherProtection: async (isEnabled) => updateDeviceState({ isAppSwitcherProtected: isEnabled }),
+  setAppSwitcherProtection: async () => {},
 };
 
 const screenReader: ScreenReader = {

@@ -80,9 +80,8 @@ export const notifier: Notifier = {
     }),
   getPermission: async () => getDeviceState().notificationPermission,
   async requestPermission() {
-    const { notificationPermission, notificationPromptResult } = getDeviceState();
-    if (notificationPermission === "undetermined") {
-      updateDeviceState({ notificationPermission: notificationPromptResult });
+    if (getDeviceState().notificationPermission === "undetermined") {
+      updateDeviceState({ notificationPermission: "granted" });
     }
     return getDeviceState().notificationPermission;
   },

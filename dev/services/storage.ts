@@ -5,13 +5,6 @@ import { getDeviceState } from "../deviceState";
 
 const store = createStore("nidelo-records", "records");
 
-async function runRead<Result>(operation: () => Promise<Result>): Promise<Result> {
-  if (getDeviceState().failsStorageReads) {
-    throw new Error("Storage read failed because failsStorageReads is true");
-  }
-  return operation();
-}
-
 async function runWrite(operation: () => Promise<void>): Promise<void> {
   if (getDeviceState().failsStorageWrites) {
     throw new Error("Storage write failed because failsStorageWrites is true");
@@ -20,13 +13,12 @@ async function runWrite(operation: () => Promise<void>): Promise<void> {
 }
 
 export const storage: KeyValueStorage = {
-  getAllKeys: () => runRead(() => keys<string>(store)),
-  getItem: (key) => runRead(async () => (await get<string>(key, store)) ?? null),
-  multiGet: (requestedKeys) =>
-    runRead(async () => {
-      const values = await getMany<string>([...requestedKeys], store);
-      return requestedKeys.map((key, index) => [key, values[index] ?? null] as const);
-    }),
+  getAllKeys: () => keys<string>(store),
+  getItem: async (key) => (await get<string>(key, store)) ?? null,
+  async multiGet(requestedKeys) {
+    const values = await getMany<string>([...requestedKeys], store);
+    return requestedKeys.map((key, index) => [key, values[index] ?? null] as const);
+  },
   setItem: (key, value) => runWrite(() => set(key, value, store)),
   multiSet: (entries) => runWrite(() => setMany([...entries], store)),
   multiRemove: (removedKeys) => runWrite(() => delMany([...removedKeys], store)),
