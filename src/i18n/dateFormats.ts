@@ -1,3 +1,4 @@
+import type { DatePart } from "../domain/dateInput";
 import {
   countDaysBetween,
   getYear,
@@ -6,7 +7,6 @@ import {
   type LocalTime,
   type YearMonth,
 } from "../domain/dates";
-import type { DatePart } from "../domain/dateInput";
 import type { Language } from "../domain/settings";
 import type { DeviceLocale } from "../services/services";
 import type { Translate } from "./createTranslate";

@@ -7,11 +7,11 @@ import { DocumentEditorScreen } from "../screens/documents/DocumentEditorScreen"
 import { DocumentRenewalScreen } from "../screens/documents/DocumentRenewalScreen";
 import { FirstRunScreen } from "../screens/firstRun/FirstRunScreen";
 import { PhotoViewerScreen } from "../screens/photos/PhotoViewerScreen";
-import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
-import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
-import { ReminderHelpScreen } from "../screens/reminders/ReminderHelpScreen";
 import { ReceiptEditorScreen } from "../screens/receipts/ReceiptEditorScreen";
 import { ReceiptsStackScreen } from "../screens/receipts/ReceiptsScreens";
+import { RecentlyDeletedScreen } from "../screens/recentlyDeleted/RecentlyDeletedScreen";
+import { RecoveryScreen } from "../screens/recovery/RecoveryScreen";
+import { ReminderHelpScreen } from "../screens/reminders/ReminderHelpScreen";
 import { SearchScreen } from "../screens/search/SearchScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { ShoppingListScreen } from "../screens/shopping/ShoppingListScreen";

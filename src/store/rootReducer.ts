@@ -9,13 +9,13 @@ import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
 import { reduceStorage, type StorageState } from "./core/storageState";
 import { reduceDocuments } from "./documents/reduceDocuments";
-import { reduceReceipts } from "./receipts/reduceReceipts";
 import { reduceLock, type LockState } from "./lock/lockState";
+import { reduceReceipts } from "./receipts/reduceReceipts";
+import { reduceRecentlyDeleted } from "./recentlyDeleted/reduceRecentlyDeleted";
 import { reduceReminders, type ReminderState } from "./reminders/reminderState";
+import { reduceShopping } from "./shopping/reduceShopping";
 import { reduceDoseQuestions, type DoseQuestion } from "./tasks/doseQuestionState";
 import { reduceTasks } from "./tasks/reduceTasks";
-import { reduceRecentlyDeleted } from "./recentlyDeleted/reduceRecentlyDeleted";
-import { reduceShopping } from "./shopping/reduceShopping";
 
 export interface RootState {
   data: AppData;

@@ -13,8 +13,8 @@ import { useServices } from "../../services/ServicesContext";
 import { completeTask } from "../../store/tasks/completionThunks";
 import { useTheme } from "../../theme/ThemeContext";
 import { TaskRowLayout } from "./TaskRowLayout";
-import { usePostponeActions } from "./usePostponeActions";
 import { LIST_FREEZE_MS } from "./useFrozenList";
+import { usePostponeActions } from "./usePostponeActions";
 import { useTaskDetails } from "./useTaskDetails";
 
 interface TaskRowProps {

@@ -3,8 +3,8 @@ import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import { flushPromises, startStore } from "../../../test/startStore";
 import { createInstall } from "../../../test/storedData";
 import { CAMERA_DRAFT_KEY, writeCameraDraft } from "../../persistence/photos/cameraDraft";
-import { createAppStore } from "../createAppStore";
 import { loadData } from "../core/thunks";
+import { createAppStore } from "../createAppStore";
 
 const ORPHAN_PATH = "photos/orphan.jpg";
 const REFERENCED_PATHS = ["photos/back.jpg", "photos/deleted.jpg", "photos/front.jpg", "photos/receipt.jpg"];

@@ -13,11 +13,11 @@ import { saveTask } from "../../../store/tasks/saveTask";
 import { useTheme } from "../../../theme/ThemeContext";
 import type { StackScreenProps } from "../../../types/routes";
 import { EditorScreen } from "../../shared/EditorScreen";
+import { AdvancedFields } from "./AdvancedFields";
 import { CategoryField } from "./CategoryField";
 import { DoseHistory } from "./DoseHistory";
 import { MedicineFields } from "./MedicineFields";
 import { OccurrenceActions } from "./OccurrenceActions";
-import { AdvancedFields } from "./AdvancedFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { applyDraft, createTaskDraft, parseTaskDraft } from "./taskDraft";
 
