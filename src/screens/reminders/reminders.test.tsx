@@ -13,6 +13,7 @@ import {
   terminateApp,
   typeText,
 } from "../../../test/renderApp";
+import { openDocument } from "../../../test/steps/documents";
 import { pickTime } from "../../../test/steps/pickers";
 import { readStoredData } from "../../../test/storedData";
 
@@ -125,6 +126,36 @@ describe("a tap on a notification", () => {
     await pressButton("Close");
 
     expect(screen.getByDisplayValue("Picnic")).toBeOnTheScreen();
+  });
+
+  test("opens no second editor above the renewal of its document", async () => {
+    const passport = buildDocument({ expiresOn: "2027-01-14", remindOnExpiry: true });
+    const services = await renderApp({ data: { documents: [passport] } });
+    await openDocument("Passport");
+    await pressButton("Renewed");
+
+    const [notification] = deliverUntil(services, "2027-01-14T09:00");
+    await runDeviceEvent(() => services.notifier.respond(notification.id, "open"));
+
+    expect(screen.getByRole("button", { name: /^New expiry date,/ })).toBeOnTheScreen();
+  });
+
+  test("returns to the editor of its record when another screen covers it", async () => {
+    const receipt = buildReceipt({ warrantyUntil: "2027-02-13", remindBeforeWarrantyEnds: true });
+    const services = await renderApp({ data: { tasks: [task], receipts: [receipt] } });
+    const notifications = deliverUntil(services, task.dueAt);
+    const openNotification = (record) =>
+      runDeviceEvent(() =>
+        services.notifier.respond(notifications.find(({ id }) => id.startsWith(record.id)).id, "open"),
+      );
+    await openTab("Receipts");
+    await pressButton(/^Corner market,/);
+    await typeText("Note", "Kettle");
+    await openNotification(task);
+
+    await openNotification(receipt);
+
+    expect(screen.getByDisplayValue("Kettle")).toBeOnTheScreen();
   });
 
   test("opens nothing for a deleted record", async () => {

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { shallowEqual } from "react-redux";
 
 import { useSuspendOverlays } from "../../components/overlays/OverlayHost";
 import { findRecord } from "../../domain/appData";
@@ -12,6 +11,8 @@ import type { StackRoutes } from "../../types/routes";
 type StackRoute = {
   [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
 }[keyof StackRoutes];
+
+const ID_PARAMETERS = { tasks: "taskId", documents: "documentId", receipts: "receiptId" } as const;
 
 /** Opens the record of a tapped notification. Call it from the stack's first screen, which is always mounted. */
 export function useNotificationNavigation(): void {
@@ -25,11 +26,17 @@ export function useNotificationNavigation(): void {
       return;
     }
     store.dispatch(setRecordToOpen(undefined));
-    const { name, params } = getEditorRoute(target);
     const routes = navigation.getState()?.routes ?? [];
-    const topRoute = routes.at(-1);
-    const isOpen = topRoute?.name === name && shallowEqual(topRoute.params, params);
-    if (!isOpen && findRecord(store.getState().data, target.collection, target.recordId)) {
+    const idParameter = ID_PARAMETERS[target.collection];
+    const editorIndex = routes.findIndex(({ params }) => Object(params)[idParameter] === target.recordId);
+    if (editorIndex >= 0) {
+      // With two editors of one record, saving the lower one would overwrite what the upper one stored.
+      const popCount = routes.length - 1 - editorIndex;
+      if (popCount > 0) {
+        navigation.dispatch(StackActions.pop(popCount));
+      }
+    } else if (findRecord(store.getState().data, target.collection, target.recordId)) {
+      const { name, params } = getEditorRoute(target);
       // `navigate` would reuse an open editor, and lose the unsaved input of another record.
       navigation.dispatch(StackActions.push(name, params));
       // An open sheet would cover the record, and closing it would lose its input.
