@@ -28,6 +28,7 @@ const EDGE_BACK_GESTURE = { fullScreenGestureEnabled: false };
 
 export function RootNavigator(): ReactNode {
   const status = useAppSelector((state) => state.storage.status);
+  const replacementCount = useAppSelector((state) => state.replacementCount);
   const { colors, isDark, motionDuration } = useTheme();
   const navigationTheme = useMemo<NavigationTheme>(
     () => ({
@@ -48,21 +49,24 @@ export function RootNavigator(): ReactNode {
         {status === "ready" && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen
-              name="TaskEditor"
-              component={TaskEditorScreen}
-              getId={({ params }) => params?.taskId}
-            />
-            <Stack.Screen
-              name="DocumentEditor"
-              component={DocumentEditorScreen}
-              getId={({ params }) => params?.documentId}
-            />
-            <Stack.Screen name="DocumentRenewal" component={DocumentRenewalScreen} />
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={EDGE_BACK_GESTURE} />
+            {/* A restore closes these, because saving would write a replaced record back with its removed photos. */}
+            <Stack.Group navigationKey={String(replacementCount)}>
+              <Stack.Screen
+                name="TaskEditor"
+                component={TaskEditorScreen}
+                getId={({ params }) => params?.taskId}
+              />
+              <Stack.Screen
+                name="DocumentEditor"
+                component={DocumentEditorScreen}
+                getId={({ params }) => params?.documentId}
+              />
+              <Stack.Screen name="DocumentRenewal" component={DocumentRenewalScreen} />
+              <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
+              <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={EDGE_BACK_GESTURE} />
+            </Stack.Group>
             <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
             <Stack.Screen name="ReceiptList" component={ReceiptsStackScreen} />
-            <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
             <Stack.Screen name="SpendingOverview" component={SpendingStackScreen} />
             <Stack.Screen name="Search" component={SearchScreen} options={EDGE_BACK_GESTURE} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -7,7 +7,7 @@ import { reduceBackupStatus } from "./backup/reduceBackupStatus";
 import { createDeviceReducer, readClock, type DeviceState } from "./core/deviceState";
 import { reduceNotice, type NoticeState } from "./core/noticeState";
 import { reduceCoreData } from "./core/reduceCoreData";
-import { reduceStorage, type StorageState } from "./core/storageState";
+import { reduceReplacementCount, reduceStorage, type StorageState } from "./core/storageState";
 import { reduceDocuments } from "./documents/reduceDocuments";
 import { reduceLock, type LockState } from "./lock/lockState";
 import { reduceReceipts } from "./receipts/reduceReceipts";
@@ -20,6 +20,7 @@ import { reduceTasks } from "./tasks/reduceTasks";
 export interface RootState {
   data: AppData;
   storage: StorageState;
+  replacementCount: number;
   device: DeviceState;
   notice: NoticeState;
   doseQuestions: readonly DoseQuestion[];
@@ -49,6 +50,7 @@ export function createRootReducer(services: Services): Reducer<RootState> {
         action,
       ),
     storage: reduceStorage,
+    replacementCount: reduceReplacementCount,
     device: createDeviceReducer(services),
     notice: reduceNotice,
     doseQuestions: reduceDoseQuestions,

@@ -3,7 +3,8 @@ import { Platform } from "react-native";
 
 import { buildBackupText, encodePhoto } from "../../../test/backupFiles";
 import { buildData, buildReceipt, buildTask } from "../../../test/builders";
-import { advanceTimers, launchApp, pressButton, renderApp } from "../../../test/renderApp";
+import { deliverUntil } from "../../../test/notifications";
+import { advanceTimers, launchApp, pressButton, renderApp, runDeviceEvent } from "../../../test/renderApp";
 import { shareStartedBackup } from "../../../test/steps/backup";
 import { createInstall, readStoredData } from "../../../test/storedData";
 import { getPageKey, INDEX_KEY } from "../../persistence/storage/storageFormat";
@@ -94,6 +95,23 @@ describe("restoring", () => {
 
     expect((await readStoredData(services)).tasks).toEqual([task]);
     expect(services.photoStorage.files.size).toBe(0);
+  });
+
+  test("an editor that a notification opened meanwhile closes with the restore", async () => {
+    const services = await openSettings();
+    const { pickFile } = services.files;
+    services.files.pickFile = async () => {
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      return pickFile.call(services.files);
+    };
+    await pickBackup(services, backupWithPhoto);
+    await runDeviceEvent(() => services.notifier.respond(deliverUntil(services, task.dueAt)[0].id, "open"));
+    expect(screen.getByDisplayValue("Dentist")).toBeOnTheScreen();
+    await advanceTimers(5000);
+
+    await pressButton("Restore");
+
+    expect(screen.getByRole("heading", { name: "Settings" })).toBeOnTheScreen();
   });
 
   test("Cancel stops a file that is still being read", async () => {

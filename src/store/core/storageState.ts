@@ -30,3 +30,8 @@ export function reduceStorage(state: StorageState = { status: "loading" }, actio
   }
   return state;
 }
+
+/** Counts how often all data has been replaced since the app started. */
+export function reduceReplacementCount(count = 0, action: Action): number {
+  return setReplacedData.match(action) ? count + 1 : count;
+}
