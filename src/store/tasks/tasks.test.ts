@@ -202,6 +202,17 @@ describe("medicine", () => {
       "2027-01-14T20:00",
     ]);
   });
+
+  test("a further time that has passed starts with its next dose", async () => {
+    const { task, store } = await startWithTask({ ...MEDICINE, dueAt: "2027-01-13T20:00" });
+
+    await store.dispatch(saveTask(task, ["08:00"]));
+
+    expect(store.getState().data.tasks.map(({ dueAt }) => dueAt)).toEqual([
+      "2027-01-13T20:00",
+      "2027-01-14T08:00",
+    ]);
+  });
 });
 
 describe("rescheduling", () => {
