@@ -10,8 +10,13 @@ import { purgeDeletions, restoreDeletion } from "../../src/store/recentlyDeleted
 import { renameList } from "../../src/store/shopping/actions";
 import { createList, saveNewItems } from "../../src/store/shopping/thunks";
 import { putTasks } from "../../src/store/tasks/actions";
-import { completeTask } from "../../src/store/tasks/completionThunks";
-import { moveTaskToTomorrow, skipTasks, snoozeTask } from "../../src/store/tasks/rescheduleThunks";
+import { answerDoseQuestion, completeTask } from "../../src/store/tasks/completionThunks";
+import {
+  moveTasksToToday,
+  moveTaskToTomorrow,
+  skipTasks,
+  snoozeTask,
+} from "../../src/store/tasks/rescheduleThunks";
 import { encodePhoto, exportBackupText, restoreFile } from "../backupFiles";
 import { buildDocument, buildReceipt, buildTask, getOccurrence } from "../builders";
 import { restartStore, type RunningApp } from "../startStore";
@@ -30,6 +35,17 @@ function pickEntry<Entry>(entries: Iterable<Entry>, choice: number): Entry | und
 const getNow = ({ services }: RunningApp) => readClock(services.clock).local;
 function updateRecord(model: Model, id: string, changes: Partial<ModelRecord>): void {
   model.records.set(id, { ...model.records.get(id), ...changes });
+}
+
+/** Presses Done, and answers a question about a dose with the earliest one offered. */
+function completeAndConfirm(task) {
+  return async (dispatch, getState) => {
+    await dispatch(completeTask(getOccurrence(task)));
+    const [question] = getState().doseQuestions;
+    if (question) {
+      await dispatch(answerDoseQuestion(question, question.earlierDueAt ?? question.dueAt));
+    }
+  };
 }
 
 /** A command on an open task, with Undo. `getChanges` returns undefined for a task to which it does not apply. */
@@ -74,7 +90,12 @@ export const COMMANDS: Record<string, Command> = {
   addTask(model, app, choice) {
     const isDaily = choice % 2 === 0;
     const dueAt = addMinutes(getNow(app), (choice - 30) * 47);
-    const task = buildTask({ title: `Task ${choice}`, dueAt, repeat: isDaily ? "daily" : "none" });
+    const task = buildTask({
+      title: `Task ${choice}`,
+      dueAt,
+      repeat: isDaily ? "daily" : "none",
+      ...(choice % 4 === 0 && { category: "medicine" }),
+    });
     const progress = { dueAt, isDaily, isDone: false, completionCount: 0 };
     updateRecord(model, task.id, { id: task.id, collection: "tasks", name: task.title, progress });
     return app.store.dispatch(commitAction(putTasks([task])));
@@ -87,7 +108,8 @@ export const COMMANDS: Record<string, Command> = {
   },
 
   addReceipt(model, app, choice) {
-    const receipt = buildReceipt();
+    const warrantyUntil = addDays(getDate(getNow(app)), choice);
+    const receipt = buildReceipt({ warrantyUntil, remindBeforeWarrantyEnds: true });
     updateRecord(model, receipt.id, {
       id: receipt.id,
       collection: "receipts",
@@ -128,12 +150,10 @@ export const COMMANDS: Record<string, Command> = {
     return editByCollection[collection](app);
   },
 
-  complete: createTaskCommand(
-    (task) => completeTask(getOccurrence(task)),
-    ({ isDaily, dueAt, completionCount }, app) =>
-      isDaily
-        ? { dueAt: getNextDailyDueAt(dueAt, getNow(app)), completionCount: completionCount + 1 }
-        : { isDone: true },
+  complete: createTaskCommand(completeAndConfirm, ({ isDaily, dueAt, completionCount }, app) =>
+    isDaily
+      ? { dueAt: getNextDailyDueAt(dueAt, getNow(app)), completionCount: completionCount + 1 }
+      : { isDone: true },
   ),
 
   snooze: createTaskCommand(
@@ -148,6 +168,16 @@ export const COMMANDS: Record<string, Command> = {
     (task) => skipTasks([task]),
     ({ isDaily, dueAt }, app) =>
       isDaily && dueAt > getNow(app) ? { dueAt: getNextDailyDueAt(dueAt, dueAt) } : undefined,
+  ),
+
+  moveToToday: createTaskCommand(
+    (task) => moveTasksToToday([task]),
+    ({ isDaily, dueAt }, app) => {
+      const now = getNow(app);
+      const atSameTime = `${getDate(now)}T${getTime(dueAt)}`;
+      const nextFullHour = addMinutes(`${now.slice(0, 13)}:00`, 60);
+      return !isDaily && dueAt < now ? { dueAt: atSameTime > now ? atSameTime : nextFullHour } : undefined;
+    },
   ),
 
   moveToTomorrow: createTaskCommand(moveTaskToTomorrow, ({ isDaily, dueAt }, app) => {
