@@ -22,7 +22,7 @@ interface OccurrenceActionsProps {
   closeAfter: (isStored: Promise<boolean>) => void;
 }
 
-/** What can be done with the open occurrence, which may change while the editor stays open. Each action closes the editor. */
+/** Acts on the open occurrence, which may change while the editor stays open. Each action closes the editor. */
 export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useI18n();
