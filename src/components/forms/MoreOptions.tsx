@@ -16,7 +16,11 @@ interface MoreOptionsProps {
 }
 
 /** Keeps the rare fields of an editor out of sight until the user asks for them. */
-export function MoreOptions({ isInitiallyExpanded, hasError = false, children }: MoreOptionsProps): ReactNode {
+export function MoreOptions({
+  isInitiallyExpanded,
+  hasError = false,
+  children,
+}: MoreOptionsProps): ReactNode {
   const { t } = useI18n();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (hasError && !isExpanded) {
