@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildDocument, buildReceipt, buildTask } from "../../../test/builders";
-import { pressButton, pressControl, renderApp } from "../../../test/renderApp";
+import { pressButton, pressControl, renderApp, typeText } from "../../../test/renderApp";
 import { readStoredData } from "../../../test/storedData";
 
 test("each appearance setting is stored as soon as it is pressed", async () => {
@@ -56,4 +56,16 @@ test("a setting that cannot be stored goes back and shows an error", async () =>
 
   expect(screen.getByRole("switch", { name: "Ask before deleting" })).not.toBeChecked();
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+});
+
+test("a restored contact whose name exceeds the limit on typed input still saves", async () => {
+  const settings = { emergencyName: "A".repeat(61), emergencyPhone: "112" };
+  const services = await renderApp({ data: { settings } });
+  await pressButton("Settings");
+  await pressButton(/^Emergency contact/);
+
+  await typeText("Phone number", "999");
+  await pressButton("Save");
+
+  expect((await readStoredData(services)).settings).toMatchObject({ ...settings, emergencyPhone: "999" });
 });

@@ -24,11 +24,12 @@ export function createContactDraft({
 export function parseContactDraft(
   t: Translate,
   draft: ContactDraft,
+  storedName?: string,
 ): ParseResult<ContactDraft, EmergencyContact> {
   const name = draft.name.trim();
   const phone = draft.phone.trim();
   const errors = {
-    name: getTextError(t, name, { maxLength: MAX_NAME_LENGTH }),
+    name: getTextError(t, draft.name, { maxLength: MAX_NAME_LENGTH, storedText: storedName }),
     phone: getPhoneError(t, name, phone),
   };
   return hasErrors(errors)
