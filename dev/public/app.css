@@ -40,6 +40,11 @@ body {
 #root {
   display: flex;
 }
+/* A covered screen keeps its layout on a phone. Without one, FlashList measures each row as 0 high. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
 #splash {
   position: fixed;
   inset: 0;
