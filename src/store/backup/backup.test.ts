@@ -197,7 +197,7 @@ describe("with the document lock on", () => {
   });
 
   test("a checked backup is not restored after the app has locked again", async () => {
-    const { store, services } = await startInstall({ settings: { lockDocuments: true } });
+    const { store, services } = await startWithPhotos({ settings: { lockDocuments: true } });
     services.deviceLock.queueResult("succeeded");
     services.files.queueFile(buildBackupText());
     const backup = await store.dispatch(stageBackup());
