@@ -1,4 +1,4 @@
-import { getDate, type Instant, type LocalDateTime } from "../dates";
+import { combineDateTime, getDate, type LocalTime, type Instant, type LocalDateTime } from "../dates";
 import { getLastDueAtBefore, getNextDueAtFrom } from "./repeat";
 import { getEffectiveDueAt, type Completion, type Task } from "./task";
 
@@ -8,8 +8,13 @@ export type DoseResolution =
   | { kind: "laterDay"; dueAt: LocalDateTime }
   | { kind: "earlierOrToday"; earlierDueAt: LocalDateTime; todayDueAt: LocalDateTime };
 
-/** `dueAt` is the occurrence that the pressed row or notification names. */
-export function resolveDose(task: Task, dueAt: LocalDateTime, now: LocalDateTime): DoseResolution {
+/** `dueAt` is the occurrence that the pressed row or notification names. An all-day dose is due from `allDayTime`. */
+export function resolveDose(
+  task: Task,
+  dueAt: LocalDateTime,
+  now: LocalDateTime,
+  allDayTime: LocalTime,
+): DoseResolution {
   const today = getDate(now);
   const date = getDate(dueAt === task.dueAt ? getEffectiveDueAt(task) : dueAt);
   if (date >= today) {
@@ -21,7 +26,7 @@ export function resolveDose(task: Task, dueAt: LocalDateTime, now: LocalDateTime
     return { kind: "certain", dueAt: earlierDueAt };
   }
   // Completing advances past a dose that is already due, so that dose is the one to record.
-  return task.allDay || nextDueAt <= now
+  return (task.allDay ? combineDateTime(today, allDayTime) : nextDueAt) <= now
     ? { kind: "certain", dueAt: nextDueAt }
     : { kind: "earlierOrToday", earlierDueAt, todayDueAt: nextDueAt };
 }

@@ -31,7 +31,7 @@ export function completeTask(
     if (task?.category !== "medicine") {
       return dispatch(commitCompletion(occurrence, now));
     }
-    const dose = resolveDose(task, occurrence.dueAt, now.local);
+    const dose = resolveDose(task, occurrence.dueAt, now.local, getState().data.settings.defaultReminderTime);
     if (dose.kind === "certain") {
       return dispatch(commitCompletion({ taskId: task.id, dueAt: dose.dueAt }, now));
     }

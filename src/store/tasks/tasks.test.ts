@@ -152,6 +152,20 @@ describe("medicine", () => {
     });
   });
 
+  test("before the reminder time, an all-day dose of an earlier day is asked about and leaves today's open", async () => {
+    const { services, store, complete, getTask } = await startWithTask({
+      ...MEDICINE,
+      dueAt: "2027-01-13T00:00",
+      allDay: true,
+    });
+    services.clock.setLocalTime("2027-01-14T00:30");
+    await complete();
+
+    await store.dispatch(answerDoseQuestion(store.getState().doseQuestions[0], "2027-01-13T00:00"));
+
+    expect(getTask().dueAt).toBe("2027-01-14T00:00");
+  });
+
   test("answering with the earlier dose keeps today's, even if it fell due meanwhile", async () => {
     const { services, store, complete, getTask } = await startWithTask({
       ...MEDICINE,
