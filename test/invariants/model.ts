@@ -1,5 +1,6 @@
 import type { AppData } from "../../src/domain/appData";
-import { addMinutes } from "../../src/domain/dates";
+import { addMinutes, getDate, getWeekday } from "../../src/domain/dates";
+import type { Task } from "../../src/domain/tasks/task";
 import type { FakeServices } from "../fakes/createFakeServices";
 
 const DAY_MINUTES = 24 * 60;
@@ -15,9 +16,19 @@ export interface ModelRecord {
   progress?: TaskProgress;
 }
 
+export interface ModelRule {
+  intervalDays?: number;
+  weekdays?: number[];
+  until?: string;
+}
+
 export interface TaskProgress {
   dueAt: string;
-  isDaily: boolean;
+  movedTo?: string;
+  rule?: ModelRule;
+  /** Minutes from each occurrence to each of its reminders. */
+  reminderOffsets: number[];
+  isMedicine: boolean;
   isDone: boolean;
   completionCount: number;
   snoozedUntil?: string;
@@ -28,13 +39,36 @@ export interface Model {
   deletions: Map<string, { record: ModelRecord; deletedAt: number }>;
   /** Reverts the change that the snackbar offers to undo. */
   undo?: () => void;
-  backup?: { text: string; records: ModelRecord[] };
+  settings: { monthlyBudget?: object; lockDocuments?: boolean };
+  backup?: { text: string; records: ModelRecord[]; settings: Model["settings"] };
 }
 
-/** Returns the first daily occurrence that is later than both `dueAt` and `now`. */
-export function getNextDailyDueAt(dueAt: string, now: string): string {
-  const nextDueAt = addMinutes(dueAt, DAY_MINUTES);
-  return nextDueAt > now ? nextDueAt : getNextDailyDueAt(nextDueAt, now);
+/** Counts day by day to the first occurrence that is later than both `dueAt` and `after`, if there is one. */
+export function findNextDueAt({ dueAt, rule }: TaskProgress, after = dueAt): string | undefined {
+  for (let dayCount = 1; rule; dayCount += 1) {
+    const candidate = addMinutes(dueAt, dayCount * DAY_MINUTES);
+    if (rule.until && getDate(candidate) > rule.until) {
+      break;
+    }
+    const isOccurrence =
+      rule.weekdays?.includes(getWeekday(getDate(candidate))) ?? dayCount % (rule.intervalDays ?? 1) === 0;
+    if (isOccurrence && candidate > after) {
+      return candidate;
+    }
+  }
+  return undefined;
+}
+
+/** The fields of a task that repeats by `rule`. */
+export function toRepeatFields(rule: ModelRule | undefined): Partial<Task> {
+  return rule
+    ? {
+        repeat: rule.weekdays ? "weekly" : "daily",
+        repeatInterval: rule.intervalDays,
+        repeatWeekdays: rule.weekdays,
+        repeatUntil: rule.until,
+      }
+    : { repeat: "none" };
 }
 
 /** Reads the app's data in the terms of the model. */
@@ -46,8 +80,18 @@ export function toModelRecords(data: AppData, { photoStorage }: FakeServices): M
       collection: "tasks",
       name: task.title,
       progress: {
-        dueAt: task.movedTo ?? task.dueAt,
-        isDaily: task.repeat === "daily",
+        dueAt: task.dueAt,
+        movedTo: task.movedTo,
+        rule:
+          task.repeat === "none"
+            ? undefined
+            : { intervalDays: task.repeatInterval, weekdays: task.repeatWeekdays, until: task.repeatUntil },
+        reminderOffsets: [
+          0,
+          ...(task.earlyReminderMinutes ? [-task.earlyReminderMinutes] : []),
+          ...(task.remindAgain ? [30] : []),
+        ],
+        isMedicine: task.category === "medicine",
         isDone: task.status === "done",
         completionCount: data.completions.filter(({ taskId }) => taskId === task.id).length,
         snoozedUntil: task.snoozedUntil,

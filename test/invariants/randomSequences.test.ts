@@ -1,9 +1,10 @@
 import fc from "fast-check";
 
+import { addMinutes } from "../../src/domain/dates";
 import { toTimestamp, toLocalDateTime } from "../../src/domain/timeZones";
 import { flushPromises, startInstall } from "../startStore";
 import { expectInvariants } from "./invariants";
-import { getNextDailyDueAt, toModelRecords } from "./model";
+import { findNextDueAt, toModelRecords } from "./model";
 import { COMMANDS } from "./modelCommands";
 
 // It has no daylight-saving change, so the model can treat wall-clock time as linear.
@@ -20,6 +21,8 @@ function expectDataToMatch(model, { store, services }) {
     .filter(({ collection }) => collection !== "items" && collection !== "completions")
     .map(({ record }) => record.id);
 
+  const { monthlyBudget, lockDocuments } = data.settings;
+  expect({ monthlyBudget, lockDocuments }).toEqual(model.settings);
   expect(toModelRecords(data, services)).toEqual(model.records);
   expect(new Set(deletedIds)).toEqual(new Set(model.deletions.keys()));
 }
@@ -29,9 +32,13 @@ function expectTasksToRemind(model, { services: { clock, notifier } }) {
   const now = toLocalDateTime(clock.getTimestamp(), TIME_ZONE);
   for (const { id, progress } of model.records.values()) {
     if (progress) {
-      const { dueAt, isDaily, isDone, snoozedUntil } = progress;
-      const nextDueAt = isDaily && dueAt <= now ? getNextDailyDueAt(dueAt, now) : dueAt;
-      const fireTimes = [toTimestamp(nextDueAt, TIME_ZONE), Date.parse(snoozedUntil)].filter(
+      const { dueAt, movedTo = dueAt, reminderOffsets, isDone, snoozedUntil } = progress;
+      const reminderTimes = reminderOffsets.map((offset) => {
+        const after = addMinutes(now, -offset);
+        const occurrence = movedTo > after ? movedTo : findNextDueAt(progress, after);
+        return occurrence ? toTimestamp(addMinutes(occurrence, offset), TIME_ZONE) : Infinity;
+      });
+      const fireTimes = [...reminderTimes, Date.parse(snoozedUntil)].filter(
         (fireAt) => !isDone && fireAt > clock.getTimestamp(),
       );
       const notification = notifier.getPending().find((pending) => pending.id.startsWith(id));
@@ -45,7 +52,7 @@ test.each(["ios", "android"])(
   "on %s, the app agrees with the model after every step of a random sequence",
   async (platform) => {
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const model = { records: new Map(), deletions: new Map() };
+      const model = { records: new Map(), deletions: new Map(), settings: {} };
       const app = await startInstall({ platform, timeZone: TIME_ZONE });
 
       for (const [name, choice] of steps) {
