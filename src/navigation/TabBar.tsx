@@ -12,7 +12,7 @@ import type { TabRoutes } from "../types/routes";
 import { TAB_APPEARANCE } from "./tabs";
 
 // The average width that the labels of the longest language need at text scale 1.
-const LABEL_WIDTH = 62;
+const LABEL_WIDTH = 66;
 // VoiceOver does not announce the "tab" role.
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 

@@ -20,7 +20,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   return (
     <View style={[styles.container, !isStacked && styles.spacious]}>
       <Illustration name={illustration} />
-      <AppText role="heading" variant="headline" style={styles.text}>
+      <AppText role="heading" variant="headline" maxScale={1.3} style={styles.text}>
         {title}
       </AppText>
       <AppText color="textMuted" style={styles.text}>

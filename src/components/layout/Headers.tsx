@@ -25,17 +25,23 @@ interface TitleHeaderProps {
 
 /** The header of a tab. When the actions do not fit beside the title, they move above it. */
 export function TitleHeader({ title, overline, actions }: TitleHeaderProps): ReactNode {
+  const { isSimple, isStacked } = useTheme();
+  // A large greeting never fits beside the actions, so the date shares their row instead.
+  const isTitleBelow = overline !== undefined && (isSimple || isStacked);
   return (
     <View style={styles.titleHeader}>
-      <View style={styles.titles}>
-        {overline !== undefined && (
-          <AppText variant="detail" color="textMuted">
-            {overline}
-          </AppText>
-        )}
-        <ScreenTitle>{title}</ScreenTitle>
+      <View style={[styles.titleRow, isTitleBelow && styles.overlineRow]}>
+        <View style={styles.titles}>
+          {overline !== undefined && (
+            <AppText variant="detail" color="textMuted" maxScale={1.3}>
+              {overline}
+            </AppText>
+          )}
+          {!isTitleBelow && <ScreenTitle>{title}</ScreenTitle>}
+        </View>
+        <HeaderActions actions={actions} />
       </View>
-      <HeaderActions actions={actions} />
+      {isTitleBelow && <ScreenTitle>{title}</ScreenTitle>}
     </View>
   );
 }
@@ -84,14 +90,13 @@ export function NavigationBar({
 
 const styles = StyleSheet.create({
   titleHeader: {
-    flexDirection: "row",
-    flexWrap: "wrap-reverse",
-    // "wrap-reverse" turns the cross axis around, so this aligns to the bottom.
-    alignItems: "flex-start",
     paddingLeft: SPACING.lg + SPACING.xs,
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  // "wrap-reverse" turns the cross axis around, so "flex-start" aligns to the bottom.
+  titleRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "flex-start" },
+  overlineRow: { flexWrap: "nowrap", alignItems: "center" },
   titles: { flexShrink: 1, paddingBottom: SPACING.xs },
   screenTitle: { flexShrink: 1 },
   navigationBar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: SPACING.xs },

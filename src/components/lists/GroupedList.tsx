@@ -131,7 +131,7 @@ export function GroupedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_CLEARANCE },
   header: { gap: SPACING.sm },
-  label: { minHeight: 40, justifyContent: "center" },
+  label: { minHeight: 40, justifyContent: "center", paddingVertical: SPACING.xs },
   unlabelledSection: { height: SPACING.sm },
   cell: { overflow: "hidden" },
   firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
