@@ -55,7 +55,7 @@ test("every module works while each network API throws", async () => {
   expect(screen.getByText("Your backup is restored")).toBeOnTheScreen();
   expect(await readStoredData(services)).toMatchObject({
     tasks: [{ title: "Dentist" }],
-    items: [{ name: "milk", quantity: 2, unit: "l" }],
+    items: [{ name: "Milk", quantity: 2, unit: "l" }],
     receipts: [{ amountMinor: 1250, photoPath: expect.any(String) }],
     documents: [{ title: "Passport" }],
   });
