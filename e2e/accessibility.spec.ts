@@ -31,15 +31,17 @@ for (const variant of [VARIANTS.light, VARIANTS.simple]) {
   });
 }
 
-test.describe(VARIANTS.german.name, () => {
-  test.use(VARIANTS.german.browserOptions);
+for (const variant of [VARIANTS.german, VARIANTS.polish]) {
+  test.describe(variant.name, () => {
+    test.use(variant.browserOptions);
 
-  for (const scene of listScenes(VARIANTS.german).filter(({ isMidSwipe }) => !isMidSwipe)) {
-    test(`${scene.id} fits 320 dp at extra large text`, async ({ page, app }) => {
-      await openScene(page, app, scene, VARIANTS.german);
+    for (const scene of listScenes(variant).filter(({ isMidSwipe }) => !isMidSwipe)) {
+      test(`${scene.id} fits 320 dp at extra large text`, async ({ page, app }) => {
+        await openScene(page, app, scene, variant);
 
-      expect.soft(await findOverflowingControls(page)).toEqual([]);
-      expect(await findClippedTexts(page, scene.truncatedTexts)).toEqual([]);
-    });
-  }
-});
+        expect.soft(await findOverflowingControls(page)).toEqual([]);
+        expect(await findClippedTexts(page, scene.truncatedTexts)).toEqual([]);
+      });
+    }
+  });
+}

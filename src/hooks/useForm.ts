@@ -1,6 +1,9 @@
 import { useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
+import { dismissErrorNotice } from "../store/core/noticeState";
+import { useAppDispatch } from "./storeHooks";
+
 /** Messages in the user's words, in the order of the fields on screen. An undefined message is no error. */
 export type FieldErrors<Draft> = { [Field in keyof Draft]?: string };
 
@@ -50,6 +53,7 @@ export function useForm<Draft extends object, Value>({
   parseDraft,
   save,
 }: FormOptions<Draft, Value>): Form<Draft> {
+  const dispatch = useAppDispatch();
   const [initialDraft] = useState(createDraft);
   const [draft, setDraft] = useState(resumedDraft ?? initialDraft);
   // `submit` can follow an asynchronous `updateDraft` before the next render.
@@ -81,6 +85,8 @@ export function useForm<Draft extends object, Value>({
       return false;
     }
     isSaveStarted.current = true;
+    // The message of an earlier attempt stays until it is dismissed, and must not outlive a successful one.
+    dispatch(dismissErrorNotice());
     const isSaved = await save(result.value);
     isSaveStarted.current = isSaved;
     return isSaved;

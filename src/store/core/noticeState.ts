@@ -22,12 +22,16 @@ export interface NoticeState {
 
 export const showNotice = createAction<NoticeContent>("notice/show");
 export const dismissNotice = createAction("notice/dismiss");
+export const dismissErrorNotice = createAction("notice/dismissError");
 
 export function reduceNotice(state: NoticeState = { sequenceNumber: 0 }, action: Action): NoticeState {
   if (showNotice.match(action)) {
     return { sequenceNumber: state.sequenceNumber + 1, content: action.payload };
   }
   if ([dismissNotice, undoChanges, rollBackData, setReplacedData].some((creator) => creator.match(action))) {
+    return { sequenceNumber: state.sequenceNumber };
+  }
+  if (dismissErrorNotice.match(action) && state.content?.isError) {
     return { sequenceNumber: state.sequenceNumber };
   }
   return state;

@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Datum eingeben",
   typeTime: "Uhrzeit eingeben",
-  dateExample: "Schreib das Datum so: %{example}",
+  dateExample: "Gib ein Datum ein, das es gibt, etwa %{example}.",
   timeExample: "Schreib die Uhrzeit so: %{example}",
   use: "%{value} wählen",
   removeDate: "Datum entfernen",

@@ -31,7 +31,7 @@ export const common = {
   },
   deleted: "“%{name}” deleted",
   deleteQuestion: "Delete “%{name}”?",
-  deleteExplanation: "Recently deleted, in Settings, keeps it for 30 days.",
+  deleteExplanation: "For 30 days you can bring it back from Recently deleted, in Settings.",
   saveFailed: "That couldn’t be saved. Check that your phone has free space, then try again.",
   tooLong: {
     one: "Keep this to %{count} character.",

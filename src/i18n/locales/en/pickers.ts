@@ -1,7 +1,7 @@
 export const pickers = {
   typeDate: "Type a date",
   typeTime: "Type a time",
-  dateExample: "Write the date like %{example}.",
+  dateExample: "Use a date that exists, like %{example}.",
   timeExample: "Write the time like %{example}.",
   use: "Use %{value}",
   removeDate: "Remove the date",

@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Escribe una fecha",
   typeTime: "Escribe una hora",
-  dateExample: "Escribe la fecha así: %{example}",
+  dateExample: "Escribe una fecha que exista, como %{example}.",
   timeExample: "Escribe la hora así: %{example}",
   use: "Elegir %{value}",
   removeDate: "Quitar la fecha",

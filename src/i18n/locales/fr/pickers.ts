@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Saisir une date",
   typeTime: "Saisir une heure",
-  dateExample: "Écrivez la date ainsi : %{example}",
+  dateExample: "Écrivez une date qui existe, comme %{example}.",
   timeExample: "Écrivez l’heure ainsi : %{example}",
   use: "Choisir %{value}",
   removeDate: "Retirer la date",

@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Scrivi una data",
   typeTime: "Scrivi un orario",
-  dateExample: "Scrivi la data così: %{example}",
+  dateExample: "Scrivi una data esistente, come %{example}.",
   timeExample: "Scrivi l’orario così: %{example}",
   use: "Scegli %{value}",
   removeDate: "Rimuovi la data",

@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Typ een datum",
   typeTime: "Typ een tijd",
-  dateExample: "Schrijf de datum zo: %{example}",
+  dateExample: "Typ een datum die bestaat, zoals %{example}.",
   timeExample: "Schrijf de tijd zo: %{example}",
   use: "%{value} kiezen",
   removeDate: "Datum weghalen",

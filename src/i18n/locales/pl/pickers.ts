@@ -4,7 +4,7 @@ import type { pickers as english } from "../en/pickers";
 export const pickers: Translation<typeof english> = {
   typeDate: "Wpisz datę",
   typeTime: "Wpisz godzinę",
-  dateExample: "Wpisz datę w ten sposób: %{example}",
+  dateExample: "Wpisz istniejącą datę, np. %{example}.",
   timeExample: "Wpisz godzinę w ten sposób: %{example}",
   use: "Wybierz %{value}",
   removeDate: "Usuń datę",
