@@ -32,7 +32,8 @@ function createPhoneProject(displayName, preset) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first test of a file also transforms the modules that React Native loads lazily.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: "node",

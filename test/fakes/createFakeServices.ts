@@ -11,6 +11,7 @@ import { FakeLinks } from "./FakeLinks";
 import { FakeNotifier } from "./FakeNotifier";
 import { FakePhotoPicker } from "./FakePhotoPicker";
 import { FakePhotoStorage } from "./FakePhotoStorage";
+import { FakeScreenReader } from "./FakeScreenReader";
 import { FakeSharing } from "./FakeSharing";
 import { FakeStorage } from "./FakeStorage";
 import { FaultInjector } from "./FaultInjector";
@@ -34,6 +35,7 @@ export interface FakeServices extends Services {
   links: FakeLinks;
   clock: FakeClock;
   lifecycle: FakeLifecycle;
+  screenReader: FakeScreenReader;
   haptics: FakeHaptics;
   deviceLock: FakeDeviceLock;
   faults: FaultInjector;
@@ -72,12 +74,7 @@ function startProcess(device: FakeDevice): FakeServices {
     links: new FakeLinks(faults),
     clock: device.clock,
     lifecycle: new FakeLifecycle(faults),
-    screenReader: {
-      subscribe(listener) {
-        listener(false);
-        return () => {};
-      },
-    },
+    screenReader: new FakeScreenReader(),
     haptics: new FakeHaptics(),
     deviceLock: new FakeDeviceLock(device, faults),
     faults,
