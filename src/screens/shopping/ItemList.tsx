@@ -39,6 +39,7 @@ export function ItemList({ listId, header, scrollRequest }: ItemListProps): Reac
   const items = useAppSelector((state) => selectListItems(state, listId));
   const { sections, pinItem, postponeMove } = useItemSections(items);
   const listRef = useRef<FlashListRef<ListEntry<ShoppingItem>>>(null);
+  const isLoaded = useRef(false);
 
   const handleToggle = useCallback(
     (item: ShoppingItem) => {
@@ -58,13 +59,22 @@ export function ItemList({ listId, header, scrollRequest }: ItemListProps): Reac
     [deleteRecords, showOverlay],
   );
 
-  const scrollToTarget = (): void => {
+  const scrollToTarget = (animated: boolean): void => {
     const item = scrollRequest && items.find(scrollRequest.isTarget);
     if (item) {
-      listRef.current?.scrollToItem({ item, viewPosition: 0.5, animated: motionDuration > 0 });
+      listRef.current?.scrollToItem({ item, viewPosition: 0.5, animated });
     }
   };
-  const handleScrollRequest = useEffectEvent(scrollToTarget);
+  const handleScrollRequest = useEffectEvent(() => {
+    if (isLoaded.current) {
+      scrollToTarget(motionDuration > 0);
+    }
+  });
+  // Before the first layout, and during an animation, FlashList aims by estimated row heights and misses.
+  const handleLoad = (): void => {
+    isLoaded.current = true;
+    scrollToTarget(false);
+  };
   useEffect(() => handleScrollRequest(), [scrollRequest]);
 
   return (
@@ -83,7 +93,7 @@ export function ItemList({ listId, header, scrollRequest }: ItemListProps): Reac
       dividerInset={DIVIDER_INSET}
       // Scrolling through the list must not take the focus from the add bar.
       keyboardDismissMode="interactive"
-      onLoad={scrollToTarget}
+      onLoad={handleLoad}
       onScroll={postponeMove}
     />
   );
