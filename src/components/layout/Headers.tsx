@@ -33,7 +33,7 @@ export function TitleHeader({ title, overline, actions }: TitleHeaderProps): Rea
       <View style={[styles.titleRow, isTitleBelow && styles.overlineRow]}>
         <View style={styles.titles}>
           {overline !== undefined && (
-            <AppText variant="detail" color="textMuted" maxScale={1.3}>
+            <AppText variant="detail" color="textMuted">
               {overline}
             </AppText>
           )}
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   },
   // "wrap-reverse" turns the cross axis around, so "flex-start" aligns to the bottom.
   titleRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "flex-start" },
-  overlineRow: { flexWrap: "nowrap", alignItems: "center" },
+  overlineRow: { alignItems: "center" },
   titles: { flexShrink: 1, paddingBottom: SPACING.xs },
   screenTitle: { flexShrink: 1 },
   navigationBar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", padding: SPACING.xs },
