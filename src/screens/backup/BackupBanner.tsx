@@ -35,7 +35,7 @@ export function BackupBanner(): ReactNode {
         icon="archive-outline"
         message={t("backup.reminder.message")}
         actions={[
-          { label: t("backup.notNow"), onPress: () => void dispatch(dismissBackupReminder()) },
+          { label: t("common.notNow"), onPress: () => void dispatch(dismissBackupReminder()) },
           backupAction,
         ]}
       />

@@ -63,7 +63,7 @@ export function useMakeBackup(): (stagedPhotoPaths?: readonly string[]) => Promi
         { value: "saved", label: t("backup.make.saved") },
         { value: "retry", label: t("common.tryAgain"), variant: "tonal" },
       ],
-      dismissLabel: t("backup.notNow"),
+      dismissLabel: t("common.notNow"),
     });
     return answer === "retry" ? shareAndConfirm(backup) : answer === "saved";
   }

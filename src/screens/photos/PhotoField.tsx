@@ -114,7 +114,10 @@ function PhotoFailureBanner({ failure }: { failure: PhotoFailure }): ReactNode {
   const message = t(`photos.failures.${failure}`);
   useAnnouncement(message);
   const isDenied = failure === "cameraDenied" || failure === "galleryDenied";
-  const settingsAction = { label: t("photos.openSettings"), onPress: () => void links.openSystemSettings() };
+  const settingsAction = {
+    label: t("common.openPhoneSettings"),
+    onPress: () => void links.openSystemSettings(),
+  };
   return (
     <Banner
       tone="warning"

@@ -29,7 +29,7 @@ export function ReminderHelpScreen(): ReactNode {
   return (
     <StackScreen
       footer={
-        <Button label={t("reminders.help.openSettings")} onPress={() => void links.openSystemSettings()} />
+        <Button label={t("common.openPhoneSettings")} onPress={() => void links.openSystemSettings()} />
       }
     >
       <ScreenTitle>{t("reminders.help.title")}</ScreenTitle>

@@ -27,7 +27,7 @@ export function usePermissionDialog(): void {
           // It counts as open until the system's request is answered, so that the banner does not flash behind that.
           { label: t("common.continue"), onPress: () => void dispatch(enableNotifications()).finally(close) },
         ]}
-        dismissLabel={t("reminders.permission.notNow")}
+        dismissLabel={t("common.notNow")}
         onDismiss={close}
       />,
     );

@@ -5,7 +5,6 @@ export const backup: Translation<typeof english> = {
   unencrypted:
     "Eine Sicherung ist nicht verschlüsselt. Wer die Datei hat, kann sie lesen. Bewahre sie deshalb gut auf.",
   keepOpen: "Lass Nidelo geöffnet, bis alles fertig ist.",
-  notNow: "Jetzt nicht",
   last: {
     never: "Noch keine erstellt",
     today: "Zuletzt heute",

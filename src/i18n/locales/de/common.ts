@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Teilen",
   undo: "Rückgängig",
   tryAgain: "Erneut versuchen",
+  notNow: "Jetzt nicht",
+  openPhoneSettings: "Handy-Einstellungen",
   moreOptions: "Weitere Optionen",
   note: "Notiz",
   date: "Datum",

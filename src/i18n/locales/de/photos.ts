@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Dieses Foto fehlt",
   missingMessage: "Es ist nicht mehr auf diesem Handy. Geh zurück, um ein neues hinzuzufügen.",
   shareFailed: "Das Foto ließ sich nicht teilen. Versuche es noch einmal.",
-  openSettings: "Handy-Einstellungen",
   failures: {
     cameraDenied:
       "Nidelo darf die Kamera nicht nutzen. Du kannst das in den Einstellungen des Handys erlauben oder ein Foto auswählen.",

@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Erinnerungen einschalten?",
     message: "Um dich pünktlich zu erinnern, braucht Nidelo die Erlaubnis, Mitteilungen anzuzeigen.",
-    notNow: "Jetzt nicht",
   },
   banner: {
     off: "Erinnerungen sind aus. Aufgaben werden gespeichert, aber dein Handy meldet sich nicht.",
@@ -58,7 +57,6 @@ export const reminders: Translation<typeof english> = {
     title: "Wenn eine Erinnerung zu spät kommt",
     introduction:
       "Dein Handy stellt die Erinnerungen zu, und einige seiner Einstellungen können sie aufhalten. Sie heißen je nach Handy etwas anders.",
-    openSettings: "Handy-Einstellungen",
     tips: {
       sound: {
         title: "Ton erlauben",

@@ -1,7 +1,6 @@
 export const backup = {
   unencrypted: "A backup isn’t encrypted. Anyone with the file can read it, so keep it somewhere safe.",
   keepOpen: "Keep Nidelo open until this is done.",
-  notNow: "Not now",
   last: {
     never: "None made yet",
     today: "Last made today",

@@ -11,6 +11,8 @@ export const common = {
   share: "Share",
   undo: "Undo",
   tryAgain: "Try again",
+  notNow: "Not now",
+  openPhoneSettings: "Open phone settings",
   moreOptions: "More options",
   note: "Note",
   date: "Date",

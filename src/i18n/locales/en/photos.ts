@@ -10,7 +10,6 @@ export const photos = {
   missing: "This photo is missing",
   missingMessage: "It’s no longer on this phone. Go back to add a new one.",
   shareFailed: "The photo couldn’t be shared. Try again.",
-  openSettings: "Open phone settings",
   failures: {
     cameraDenied:
       "Nidelo isn’t allowed to use the camera. You can allow it in your phone’s settings, or choose a photo instead.",

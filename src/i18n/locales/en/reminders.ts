@@ -32,7 +32,6 @@ export const reminders = {
   permission: {
     title: "Turn on reminders?",
     message: "To remind you on time, Nidelo needs your phone’s permission to show notifications.",
-    notNow: "Not now",
   },
   banner: {
     off: "Reminders are off. Tasks still save, but your phone won’t tell you.",
@@ -54,7 +53,6 @@ export const reminders = {
     title: "If a reminder is late",
     introduction:
       "Your phone delivers the reminders, and a few of its settings can hold them back. Their names vary a little from phone to phone.",
-    openSettings: "Open phone settings",
     tips: {
       sound: {
         title: "Let it make a sound",

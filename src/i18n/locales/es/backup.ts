@@ -5,7 +5,6 @@ export const backup: Translation<typeof english> = {
   unencrypted:
     "La copia no está cifrada. Quien tenga el archivo puede leerlo, así que guárdalo en un lugar seguro.",
   keepOpen: "Deja Nidelo abierto hasta que termine.",
-  notNow: "Ahora no",
   last: {
     never: "Aún no hay ninguna",
     today: "La última es de hoy",

@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Compartir",
   undo: "Deshacer",
   tryAgain: "Reintentar",
+  notNow: "Ahora no",
+  openPhoneSettings: "Ajustes del teléfono",
   moreOptions: "Más opciones",
   note: "Nota",
   date: "Fecha",

@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Falta esta foto",
   missingMessage: "Ya no está en este teléfono. Vuelve atrás para añadir otra.",
   shareFailed: "No se ha podido compartir la foto. Vuelve a intentarlo.",
-  openSettings: "Ajustes del teléfono",
   failures: {
     cameraDenied:
       "Nidelo no tiene permiso para usar la cámara. Puedes dárselo en los ajustes del teléfono o elegir una foto.",

@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "¿Activar los recordatorios?",
     message: "Para avisarte a tiempo, Nidelo necesita permiso para mostrar notificaciones.",
-    notNow: "Ahora no",
   },
   banner: {
     off: "Los recordatorios están desactivados. Las tareas se guardan, pero tu teléfono no te avisará.",
@@ -59,7 +58,6 @@ export const reminders: Translation<typeof english> = {
     title: "Si un recordatorio llega tarde",
     introduction:
       "Tu teléfono entrega los recordatorios, y algunos ajustes pueden retenerlos. Sus nombres cambian un poco según el modelo.",
-    openSettings: "Ajustes del teléfono",
     tips: {
       sound: {
         title: "Deja que suene",

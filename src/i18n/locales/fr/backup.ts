@@ -5,7 +5,6 @@ export const backup: Translation<typeof english> = {
   unencrypted:
     "Une sauvegarde n’est pas chiffrée. Toute personne qui a le fichier peut le lire : gardez-le en lieu sûr.",
   keepOpen: "Gardez Nidelo ouvert jusqu’à la fin.",
-  notNow: "Plus tard",
   last: {
     never: "Aucune pour l’instant",
     today: "Dernière : aujourd’hui",

@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Partager",
   undo: "Annuler",
   tryAgain: "Réessayer",
+  notNow: "Plus tard",
+  openPhoneSettings: "Réglages du téléphone",
   moreOptions: "Plus d’options",
   note: "Note",
   date: "Date",

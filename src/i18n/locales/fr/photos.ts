@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Cette photo est introuvable",
   missingMessage: "Elle n’est plus sur ce téléphone. Revenez en arrière pour en ajouter une autre.",
   shareFailed: "La photo n’a pas pu être partagée. Réessayez.",
-  openSettings: "Réglages du téléphone",
   failures: {
     cameraDenied:
       "Nidelo n’a pas accès à l’appareil photo. Vous pouvez l’autoriser dans les réglages du téléphone, ou choisir une photo.",

@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Activer les rappels ?",
     message: "Pour vous prévenir à temps, Nidelo a besoin de l’autorisation d’afficher des notifications.",
-    notNow: "Plus tard",
   },
   banner: {
     off: "Les rappels sont désactivés. Les tâches sont enregistrées, mais votre téléphone ne vous préviendra pas.",
@@ -58,7 +57,6 @@ export const reminders: Translation<typeof english> = {
     title: "Si un rappel est en retard",
     introduction:
       "C’est votre téléphone qui affiche les rappels, et certains réglages peuvent les retenir. Leur nom varie un peu selon le modèle.",
-    openSettings: "Réglages du téléphone",
     tips: {
       sound: {
         title: "Autorisez le son",

@@ -4,7 +4,6 @@ import type { backup as english } from "../en/backup";
 export const backup: Translation<typeof english> = {
   unencrypted: "Il backup non è cifrato. Chi ha il file può leggerlo, quindi conservalo in un posto sicuro.",
   keepOpen: "Tieni aperto Nidelo fino alla fine.",
-  notNow: "Non ora",
   last: {
     never: "Ancora nessuno",
     today: "L’ultimo è di oggi",

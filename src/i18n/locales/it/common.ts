@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Condividi",
   undo: "Annulla",
   tryAgain: "Riprova",
+  notNow: "Non ora",
+  openPhoneSettings: "Impostazioni del telefono",
   moreOptions: "Altre opzioni",
   note: "Nota",
   date: "Data",

@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Questa foto manca",
   missingMessage: "Non è più su questo telefono. Torna indietro per aggiungerne un’altra.",
   shareFailed: "Non è stato possibile condividere la foto. Riprova.",
-  openSettings: "Impostazioni del telefono",
   failures: {
     cameraDenied:
       "Nidelo non può usare la fotocamera. Puoi consentirlo nelle impostazioni del telefono, oppure scegliere una foto.",

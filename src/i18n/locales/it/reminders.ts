@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Attivare i promemoria?",
     message: "Per avvisarti in tempo, Nidelo ha bisogno del permesso di mostrare le notifiche.",
-    notNow: "Non ora",
   },
   banner: {
     off: "I promemoria sono disattivati. Le attività vengono salvate, ma il telefono non ti avviserà.",
@@ -58,7 +57,6 @@ export const reminders: Translation<typeof english> = {
     title: "Se un promemoria è in ritardo",
     introduction:
       "È il telefono a mostrare i promemoria, e alcune impostazioni possono trattenerli. I nomi cambiano un po’ da un modello all’altro.",
-    openSettings: "Impostazioni del telefono",
     tips: {
       sound: {
         title: "Consenti il suono",

@@ -5,7 +5,6 @@ export const backup: Translation<typeof english> = {
   unencrypted:
     "Een back-up is niet versleuteld. Wie het bestand heeft, kan het lezen. Bewaar het dus op een veilige plek.",
   keepOpen: "Houd Nidelo open tot dit klaar is.",
-  notNow: "Niet nu",
   last: {
     never: "Nog geen gemaakt",
     today: "Laatste is van vandaag",

@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Delen",
   undo: "Ongedaan maken",
   tryAgain: "Opnieuw proberen",
+  notNow: "Niet nu",
+  openPhoneSettings: "Instellingen van je telefoon",
   moreOptions: "Meer opties",
   note: "Notitie",
   date: "Datum",

@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Deze foto ontbreekt",
   missingMessage: "Hij staat niet meer op deze telefoon. Ga terug om een nieuwe toe te voegen.",
   shareFailed: "De foto kon niet worden gedeeld. Probeer het opnieuw.",
-  openSettings: "Instellingen van je telefoon",
   failures: {
     cameraDenied:
       "Nidelo mag de camera niet gebruiken. Sta dit toe in de instellingen van je telefoon, of kies een foto.",

@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Herinneringen aanzetten?",
     message: "Om je op tijd te herinneren heeft Nidelo toestemming nodig om meldingen te tonen.",
-    notNow: "Niet nu",
   },
   banner: {
     off: "Herinneringen staan uit. Taken worden opgeslagen, maar je telefoon laat niets horen.",
@@ -58,7 +57,6 @@ export const reminders: Translation<typeof english> = {
     title: "Als een herinnering te laat komt",
     introduction:
       "Je telefoon bezorgt de herinneringen, en een paar instellingen kunnen ze tegenhouden. De namen verschillen iets per telefoon.",
-    openSettings: "Instellingen van je telefoon",
     tips: {
       sound: {
         title: "Laat het geluid toe",

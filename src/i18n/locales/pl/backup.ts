@@ -5,7 +5,6 @@ export const backup: Translation<typeof english> = {
   unencrypted:
     "Kopia nie jest szyfrowana. Każdy, kto ma plik, może go odczytać, więc trzymaj go w bezpiecznym miejscu.",
   keepOpen: "Nie zamykaj Nidelo, dopóki to trwa.",
-  notNow: "Nie teraz",
   last: {
     never: "Jeszcze żadnej nie ma",
     today: "Ostatnia: dziś",

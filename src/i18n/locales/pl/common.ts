@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   share: "Udostępnij",
   undo: "Cofnij",
   tryAgain: "Spróbuj ponownie",
+  notNow: "Nie teraz",
+  openPhoneSettings: "Ustawienia telefonu",
   moreOptions: "Więcej opcji",
   note: "Notatka",
   date: "Data",

@@ -13,7 +13,6 @@ export const photos: Translation<typeof english> = {
   missing: "Brakuje tego zdjęcia",
   missingMessage: "Nie ma go już w tym telefonie. Wróć, aby dodać nowe.",
   shareFailed: "Nie udało się udostępnić zdjęcia. Spróbuj ponownie.",
-  openSettings: "Ustawienia telefonu",
   failures: {
     cameraDenied:
       "Nidelo nie ma dostępu do aparatu. Zezwól na to w ustawieniach telefonu albo wybierz gotowe zdjęcie.",

@@ -35,7 +35,6 @@ export const reminders: Translation<typeof english> = {
   permission: {
     title: "Włączyć przypomnienia?",
     message: "Aby przypominać na czas, Nidelo potrzebuje zgody na wyświetlanie powiadomień.",
-    notNow: "Nie teraz",
   },
   banner: {
     off: "Przypomnienia są wyłączone. Zadania się zapisują, ale telefon nie da ci znać.",
@@ -58,7 +57,6 @@ export const reminders: Translation<typeof english> = {
     title: "Gdy przypomnienie się spóźnia",
     introduction:
       "Przypomnienia wyświetla telefon, a niektóre jego ustawienia mogą je wstrzymywać. Ich nazwy różnią się nieco w zależności od modelu.",
-    openSettings: "Ustawienia telefonu",
     tips: {
       sound: {
         title: "Zezwól na dźwięk",
