@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "An diesen Tagen",
   until: "Enddatum",
+  endsOnSave: "Bis zu diesem Datum steht nichts mehr an. Mit dem Speichern endet die Aufgabe.",
   rule: {
     onWeekdays: "%{every} am %{weekdays}",
     onDay: "%{every} am %{day}.",

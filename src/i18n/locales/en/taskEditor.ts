@@ -17,6 +17,7 @@ export const taskEditor = {
   },
   weekdays: "On these days",
   until: "End date",
+  endsOnSave: "Nothing is left to do by this date, so saving ends the task.",
   rule: {
     onWeekdays: "%{every} on %{weekdays}",
     onDay: "%{every} on day %{day}",

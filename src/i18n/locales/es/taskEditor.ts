@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "Estos días",
   until: "Fecha final",
+  endsOnSave: "No queda nada pendiente hasta esta fecha. Al guardar, la tarea finaliza.",
   rule: {
     onWeekdays: "%{every}: %{weekdays}",
     onDay: "%{every}, el día %{day}",

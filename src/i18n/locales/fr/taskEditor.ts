@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "Ces jours-là",
   until: "Date de fin",
+  endsOnSave: "Il ne reste rien à faire jusqu’à cette date. Enregistrer met fin à la tâche.",
   rule: {
     onWeekdays: "%{every} : %{weekdays}",
     onDay: "%{every}, le %{day}",

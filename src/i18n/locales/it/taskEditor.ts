@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "In questi giorni",
   until: "Data di fine",
+  endsOnSave: "Non resta nulla da fare entro questa data. Salvando, l’attività si conclude.",
   rule: {
     onWeekdays: "%{every}, di %{weekdays}",
     onDay: "%{every}, il giorno %{day}",

@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "Op deze dagen",
   until: "Einddatum",
+  endsOnSave: "Tot en met deze datum staat er niets meer open. Als je opslaat, stopt de taak.",
   rule: {
     onWeekdays: "%{every} op %{weekdays}",
     onDay: "%{every} op de %{day}e",

@@ -20,6 +20,7 @@ export const taskEditor: Translation<typeof english> = {
   },
   weekdays: "W te dni",
   until: "Data końcowa",
+  endsOnSave: "Do tej daty nie ma już nic do zrobienia. Zapisanie zakończy zadanie.",
   rule: {
     onWeekdays: "%{every}: %{weekdays}",
     onDay: "%{every}, %{day}. dnia miesiąca",
