@@ -26,7 +26,7 @@ interface DocumentRowProps {
   detail?: "number" | "expiry";
 }
 
-/** A compact row that opens the document. The caller checks `selectAreDocumentsCovered`. */
+/** A compact row that opens the document. The caller checks `selectAreDocumentsLocked`. */
 export const DocumentRow = memo(function DocumentRow({
   document,
   detail = "number",

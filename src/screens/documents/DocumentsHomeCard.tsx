@@ -6,7 +6,7 @@ import { Row, StaticRow } from "../../components/lists/Row";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectDocumentsByStatus, selectHasDocuments } from "../../store/documents/selectors";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { UnlockRow } from "../lock/UnlockRow";
 import { HomeCard } from "../shared/HomeCard";
 import { DocumentRow } from "./DocumentRow";
@@ -19,7 +19,7 @@ export function DocumentsHomeCard(): ReactNode {
   const { t } = useI18n();
   const openEditor = useOpenDocumentEditor();
   const hasDocuments = useAppSelector(selectHasDocuments);
-  const isCovered = useAppSelector(selectAreDocumentsCovered);
+  const isCovered = useAppSelector(selectAreDocumentsLocked);
   const openDocumentsTab = (): void => navigation.navigate("Tabs", { screen: "Documents" });
 
   return (

@@ -6,7 +6,7 @@ import type { PersonalDocument } from "../../domain/documents/document";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectDocumentsByStatus, selectHasDocuments } from "../../store/documents/selectors";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { LockedState } from "../lock/LockedState";
 import { TabScreen } from "../shared/TabScreen";
 import { DocumentCard } from "./DocumentCard";
@@ -16,7 +16,7 @@ export function DocumentsScreen(): ReactNode {
   const { t } = useI18n();
   const openEditor = useOpenDocumentEditor();
   const hasDocuments = useAppSelector(selectHasDocuments);
-  const isCovered = useAppSelector(selectAreDocumentsCovered);
+  const isCovered = useAppSelector(selectAreDocumentsLocked);
   const title = t("common.modules.documents");
   const addAction = { label: t("documents.new"), onPress: () => openEditor() };
 

@@ -9,7 +9,7 @@ import { useOverlay } from "../../components/overlays/OverlayHost";
 import { useBackButton } from "../../components/overlays/useBackButton";
 import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { unlockDocuments } from "../../store/lock/thunks";
 import { LockedState } from "./LockedState";
 
@@ -19,7 +19,7 @@ export function DocumentLockGate({ children }: { children: ReactNode }): ReactNo
   const navigation = useNavigation();
   const showOverlay = useOverlay();
   const isFocused = useIsFocused();
-  const isCovered = useAppSelector(selectAreDocumentsCovered);
+  const isCovered = useAppSelector(selectAreDocumentsLocked);
 
   useEffect(() => {
     void dispatch(unlockDocuments());

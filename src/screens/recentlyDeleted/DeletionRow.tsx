@@ -6,7 +6,7 @@ import type { DeletionGroup, TargetEntry } from "../../domain/recentlyDeleted/de
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectNow } from "../../store/core/selectors";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { describeDaysLeft, describeDeletionKind, describeDeletionName } from "./describeDeletion";
 
 const ICON_BY_COLLECTION: Record<TargetEntry["collection"], IconName> = {
@@ -26,7 +26,7 @@ export const DeletionRow = memo(function DeletionRow({ group, onPress }: Deletio
   const i18n = useI18n();
   const { collection } = group.target;
   const { instant: now } = useAppSelector(selectNow);
-  const isCovered = useAppSelector(selectAreDocumentsCovered) && collection === "documents";
+  const isCovered = useAppSelector(selectAreDocumentsLocked) && collection === "documents";
   const daysLeftText = describeDaysLeft(i18n, group, now);
   return isCovered ? (
     <Row

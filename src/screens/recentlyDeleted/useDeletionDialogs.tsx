@@ -6,7 +6,7 @@ import type { DeletionGroup } from "../../domain/recentlyDeleted/deletionGroups"
 import { findDeletedList } from "../../domain/recentlyDeleted/restoration";
 import { useAppSelector, useAppStore } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { purgeGroups, restoreGroup, unlockDeletions } from "../../store/recentlyDeleted/thunks";
 import { describeDeletionKind, describeDeletionName } from "./describeDeletion";
 
@@ -22,7 +22,7 @@ export function useDeletionDialogs(): DeletionDialogs {
   const showOverlay = useOverlay();
   const i18n = useI18n();
   const { t } = i18n;
-  const areDocumentsCovered = useAppSelector(selectAreDocumentsCovered);
+  const areDocumentsCovered = useAppSelector(selectAreDocumentsLocked);
   const closeDialog = useRef<() => void>(undefined);
 
   // An open dialog may name a document.

@@ -10,7 +10,7 @@ import { searchRecords } from "../../domain/search/searchRecords";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectMode } from "../../store/core/selectors";
-import { selectAreDocumentsCovered } from "../../store/lock/selectors";
+import { selectAreDocumentsLocked } from "../../store/lock/selectors";
 import { selectSearchableRecords } from "../../store/search/selectors";
 import { SPACING } from "../../theme/tokens";
 import { useFrozenList } from "../tasks/useFrozenList";
@@ -22,7 +22,7 @@ import { useResultSections } from "./useResultSections";
 export const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useI18n();
   const hasDocuments = useAppSelector((state) => isModuleVisible(selectMode(state), "documents"));
-  const areDocumentsCovered = useAppSelector(selectAreDocumentsCovered);
+  const areDocumentsCovered = useAppSelector(selectAreDocumentsLocked);
   const records = useAppSelector(selectSearchableRecords, shallowEqual);
   const { shownValue: shownRecords, toggledIds, markToggled } = useFrozenList(records);
   const matches = useMemo(() => searchRecords(shownRecords, query), [query, shownRecords]);

@@ -2,7 +2,7 @@ import { enterForeground, leaveForeground } from "../core/deviceState";
 import { dismissNotice } from "../core/noticeState";
 import type { StartListening } from "../storeTypes";
 import { endGracePeriod, setUnlocked, startGracePeriod } from "./lockState";
-import { selectAreDocumentsCovered, selectIsLockEnabled } from "./selectors";
+import { selectAreDocumentsLocked, selectIsLockEnabled } from "./selectors";
 
 export function addLockListeners(startListening: StartListening): void {
   startListening({
@@ -22,16 +22,16 @@ export function addLockListeners(startListening: StartListening): void {
   // A notice outlasts the grace period under a screen reader, and while timers pause in the background.
   startListening({
     predicate: (_action, state) =>
-      state.notice.content?.isAboutDocument === true && selectAreDocumentsCovered(state),
+      state.notice.content?.isAboutDocument === true && selectAreDocumentsLocked(state),
     effect: (_action, { dispatch }) => {
       dispatch(dismissNotice());
     },
   });
 
-  // A phone with no passcode has nothing to ask for, so it shows no cover.
+  // A phone with no passcode has nothing to ask for, so its documents stay unlocked.
   startListening({
     predicate: (_action, state, previousState) =>
-      selectAreDocumentsCovered(state) && !selectAreDocumentsCovered(previousState),
+      selectAreDocumentsLocked(state) && !selectAreDocumentsLocked(previousState),
     effect: async (_action, { dispatch, extra }) => {
       if (!(await extra.services.deviceLock.isAvailable())) {
         dispatch(setUnlocked());

@@ -5,7 +5,7 @@ import { createInstall } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 import { updateSettings } from "../core/actions";
 import { deleteWithUndo } from "../core/thunks";
-import { selectAreDocumentsCovered } from "./selectors";
+import { selectAreDocumentsLocked } from "./selectors";
 import { authenticateUser, runWithSystemUi, unlockDocuments } from "./thunks";
 
 async function startWithLock({ lockDocuments = true, hasPasscode = true } = {}) {
@@ -13,7 +13,7 @@ async function startWithLock({ lockDocuments = true, hasPasscode = true } = {}) 
   const services = await createInstall({ data });
   services.deviceLock.setHasPasscode(hasPasscode);
   const store = await startStore(services);
-  return { services, store, isCovered: () => selectAreDocumentsCovered(store.getState()) };
+  return { services, store, isLocked: () => selectAreDocumentsLocked(store.getState()) };
 }
 
 async function startUnlocked() {
@@ -36,19 +36,19 @@ test("authenticateUser prompts although the settings have the lock off", async (
   expect(await store.dispatch(authenticateUser())).toBe(false);
 });
 
-test("a cancelled prompt keeps documents covered", async () => {
-  const { store, isCovered } = await startWithLock();
+test("a cancelled prompt keeps documents locked", async () => {
+  const { store, isLocked } = await startWithLock();
 
   expect(await store.dispatch(unlockDocuments())).toBe(false);
-  expect(isCovered()).toBe(true);
+  expect(isLocked()).toBe(true);
 });
 
-test("a prompt that rejects keeps documents covered and shows an error", async () => {
-  const { services, store, isCovered } = await startWithLock();
+test("a prompt that rejects keeps documents locked and shows an error", async () => {
+  const { services, store, isLocked } = await startWithLock();
   jest.spyOn(services.deviceLock, "authenticate").mockRejectedValue(new Error("No activity"));
 
   expect(await store.dispatch(unlockDocuments())).toBe(false);
-  expect(isCovered()).toBe(true);
+  expect(isLocked()).toBe(true);
   expect(store.getState().notice.content?.isError).toBe(true);
 });
 
@@ -59,13 +59,13 @@ test("unlocked documents need no second prompt", async () => {
   expect(services.deviceLock.promptMessages).toHaveLength(1);
 });
 
-test("a phone with no passcode shows no cover", async () => {
-  const { isCovered } = await startWithLock({ hasPasscode: false });
+test("a phone with no passcode does not lock documents", async () => {
+  const { isLocked } = await startWithLock({ hasPasscode: false });
 
-  expect(isCovered()).toBe(false);
+  expect(isLocked()).toBe(false);
 });
 
-test("a passcode that is removed while documents are covered locks nobody out", async () => {
+test("a passcode that is removed while documents are locked locks nobody out", async () => {
   const { services, store } = await startWithLock();
   services.deviceLock.setHasPasscode(false);
 
@@ -76,26 +76,26 @@ test.each([
   [MINUTE_MS, false],
   [MINUTE_MS + 1, true],
   [-MINUTE_MS, true],
-])("after the clock moves %i ms in the background, isCovered is %s", async (durationMs, expected) => {
-  const { services, isCovered } = await startUnlocked();
+])("after the clock moves %i ms in the background, isLocked is %s", async (durationMs, expected) => {
+  const { services, isLocked } = await startUnlocked();
 
   leaveAppFor(services, durationMs);
 
-  expect(isCovered()).toBe(expected);
+  expect(isLocked()).toBe(expected);
 });
 
 test.each([
   [10, false],
   [16, true],
-])("after %i minutes in the camera, isCovered is %s", async (minuteCount, expected) => {
-  const { services, store, isCovered } = await startUnlocked();
+])("after %i minutes in the camera, isLocked is %s", async (minuteCount, expected) => {
+  const { services, store, isLocked } = await startUnlocked();
 
   // Android delivers the camera's result before the app is active again.
   await store.dispatch(runWithSystemUi(async () => services.lifecycle.emit("background")));
   services.clock.advanceBy(minuteCount * MINUTE_MS);
   services.lifecycle.emit("active");
 
-  expect(isCovered()).toBe(expected);
+  expect(isLocked()).toBe(expected);
 });
 
 test.each([
@@ -112,7 +112,7 @@ test.each([
 });
 
 test("the time spent in the prompt does not relock", async () => {
-  const { services, store, isCovered } = await startWithLock();
+  const { services, store, isLocked } = await startWithLock();
   services.deviceLock.queueResult("succeeded");
 
   services.lifecycle.emit("inactive");
@@ -120,7 +120,7 @@ test("the time spent in the prompt does not relock", async () => {
   await store.dispatch(unlockDocuments());
   services.lifecycle.emit("active");
 
-  expect(isCovered()).toBe(false);
+  expect(isLocked()).toBe(false);
 });
 
 test("the app switcher is protected exactly while the lock is on", async () => {

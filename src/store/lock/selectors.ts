@@ -5,5 +5,5 @@ export const selectIsLockEnabled = (state: RootState): boolean =>
   selectSettings(state).lockDocuments === true;
 
 /** While this is true, no screen may show anything of a document. */
-export const selectAreDocumentsCovered = (state: RootState): boolean =>
+export const selectAreDocumentsLocked = (state: RootState): boolean =>
   selectIsLockEnabled(state) && !state.lock.isUnlocked;

@@ -2,11 +2,11 @@ import { showNotice } from "../core/noticeState";
 import { selectI18n } from "../core/selectors";
 import type { AppThunk } from "../storeTypes";
 import { setSystemUiOpen, setUnlocked } from "./lockState";
-import { selectAreDocumentsCovered } from "./selectors";
+import { selectAreDocumentsLocked } from "./selectors";
 
 /** Resolves to true when the lock is off, already unlocked or unlocked now, or the phone has no passcode. Never rejects. */
 export function unlockDocuments(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => !selectAreDocumentsCovered(getState()) || dispatch(authenticateUser());
+  return async (dispatch, getState) => !selectAreDocumentsLocked(getState()) || dispatch(authenticateUser());
 }
 
 /** Like `unlockDocuments`, but prompts whatever the settings say, as is needed when they cannot be read. */

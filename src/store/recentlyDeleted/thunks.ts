@@ -7,7 +7,7 @@ import { selectList } from "../shopping/selectors";
 import type { AppThunk } from "../storeTypes";
 import { purgeDeletions, restoreDeletion } from "./actions";
 
-/** Resolves to whether `groups` may be shown and changed, asking for the unlock if one contains a covered document. */
+/** Resolves to whether `groups` may be shown and changed, asking for the unlock if one contains a locked document. */
 export function unlockDeletions(groups: readonly DeletionGroup[]): AppThunk<Promise<boolean>> {
   return async (dispatch) =>
     !groups.some(({ target }) => target.collection === "documents") || dispatch(unlockDocuments());

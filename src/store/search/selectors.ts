@@ -1,16 +1,16 @@
 import { isModuleVisible } from "../../domain/modes";
 import type { SearchableRecords } from "../../domain/search/searchRecords";
 import { selectMode } from "../core/selectors";
-import { selectAreDocumentsCovered } from "../lock/selectors";
+import { selectAreDocumentsLocked } from "../lock/selectors";
 import type { RootState } from "../rootReducer";
 
 const NO_RECORDS: readonly never[] = [];
 
-/** What the mode shows and the lock does not cover. Returns a new object each time, so select it with `shallowEqual`. */
+/** The records of the visible modules, without locked documents. Returns a new object each time, so select it with `shallowEqual`. */
 export function selectSearchableRecords(state: RootState): SearchableRecords {
   const { tasks, lists, items, receipts, documents } = state.data;
   const mode = selectMode(state);
-  const areDocumentsShown = isModuleVisible(mode, "documents") && !selectAreDocumentsCovered(state);
+  const areDocumentsShown = isModuleVisible(mode, "documents") && !selectAreDocumentsLocked(state);
   return {
     tasks,
     lists,
