@@ -47,6 +47,7 @@ const screenReader: ScreenReader = {
       }
     });
   },
+  moveFocus: () => {},
 };
 
 export const browserServices: Services = {

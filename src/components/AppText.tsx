@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "../theme/colors";
@@ -11,6 +11,7 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   /** Caps the text scale where the space is fixed, as in the tab bar or the calendar. */
   maxScale?: number;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

@@ -1,3 +1,5 @@
+import type { HostInstance } from "react-native";
+
 import type { Weekday } from "../domain/dates";
 import type { Files } from "./files";
 import type { KeyValueStorage } from "./keyValueStorage";
@@ -45,6 +47,8 @@ export interface SystemLinks {
 export interface ScreenReader {
   /** Reports whether VoiceOver or TalkBack is on, now and after each change. Returns the unsubscribe function. */
   subscribe(listener: (isEnabled: boolean) => void): () => void;
+  /** Does nothing while a text input has the focus. */
+  moveFocus(view: HostInstance): void;
 }
 
 export interface Haptics {

@@ -40,6 +40,13 @@ const INVERSE_SCHEMES: Record<ColorScheme, ColorScheme> = {
   darkHighContrast: "lightHighContrast",
 };
 
+const SCRIMS: Record<ColorScheme, string> = {
+  light: "#1B243880",
+  dark: "#000000A6",
+  lightHighContrast: "#00000099",
+  darkHighContrast: "#000000B3",
+};
+
 export function getColors(scheme: ColorScheme, colourThemeIndex: number): Colors {
   const neutrals = palette.neutrals[scheme];
   const colourTheme = palette.colourThemes[colourThemeIndex];
@@ -55,6 +62,6 @@ export function getColors(scheme: ColorScheme, colourThemeIndex: number): Colors
     inverseText: neutrals.background,
     inversePrimary: colourTheme[INVERSE_SCHEMES[scheme]].primary,
     pressed: `${neutrals.text}1F`,
-    scrim: "#0B0E1499",
+    scrim: SCRIMS[scheme],
   };
 }

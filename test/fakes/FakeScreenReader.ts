@@ -1,6 +1,9 @@
+import type { HostInstance } from "react-native";
+
 import type { ScreenReader } from "../../src/services/services";
 
 export class FakeScreenReader implements ScreenReader {
+  readonly focusedViews: HostInstance[] = [];
   private isEnabled = false;
   private readonly listeners = new Set<(isEnabled: boolean) => void>();
 
@@ -8,6 +11,10 @@ export class FakeScreenReader implements ScreenReader {
     this.listeners.add(listener);
     listener(this.isEnabled);
     return () => this.listeners.delete(listener);
+  }
+
+  moveFocus(view: HostInstance) {
+    this.focusedViews.push(view);
   }
 
   setEnabled(isEnabled: boolean) {

@@ -10,9 +10,9 @@ import { useTheme } from "../../theme/ThemeContext";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
 import { IconButton } from "../controls/IconButton";
-import { useAnnouncement } from "../feedback/useAnnouncement";
 import { useCloseOverlay } from "./OverlayHost";
 import { useBackButton } from "./useBackButton";
+import { useScreenReaderFocus } from "./useScreenReaderFocus";
 
 const MIN_HEIGHT_FOR_FIXED_HEADER = 480;
 
@@ -45,7 +45,7 @@ export function Sheet({
   const closeOverlay = useCloseOverlay();
   const requestClose = onRequestClose ?? closeOverlay;
   useBackButton(requestClose);
-  useAnnouncement(title);
+  const titleRef = useScreenReaderFocus(title);
 
   // At large text or in landscape, a fixed header would leave no room for a field above the keyboard.
   const isSpaceLimited = theme.isStacked || windowHeight < MIN_HEIGHT_FOR_FIXED_HEADER;
@@ -53,10 +53,12 @@ export function Sheet({
   const header = (
     <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
       <AppText
+        ref={titleRef}
+        accessible
         role="heading"
         variant="headline"
         maxScale={1.3}
-        style={theme.isSimple ? styles.wrappingTitle : styles.title}
+        style={[!theme.isSimple && styles.fill, styles.title, hasCloseButton && styles.titleWithButton]}
       >
         {title}
       </AppText>
@@ -95,7 +97,10 @@ export function Sheet({
           styles.sheet,
           isList && styles.fill,
           { paddingBottom: insets.bottom, backgroundColor: theme.colors.background },
-          theme.isHighContrast && { borderTopWidth: theme.borderWidth, borderColor: theme.colors.outline },
+          // A dark sheet is as dark as the scrim, so it needs an edge.
+          (theme.isDark || theme.isHighContrast) && {
+            boxShadow: `0 0 0 ${theme.borderWidth}px ${theme.colors.divider}`,
+          },
           getEntranceStyle(theme, "rise"),
         ]}
       >
@@ -140,8 +145,9 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
     paddingRight: SPACING.sm,
   },
-  title: { flex: 1 },
-  wrappingTitle: { flexShrink: 1 },
+  title: { flexShrink: 1 },
+  // A title of several lines keeps the margins that the button gives to a single line.
+  titleWithButton: { paddingVertical: SPACING.sm },
   closeButton: { marginLeft: "auto" },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

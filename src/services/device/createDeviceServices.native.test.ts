@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { impactAsync } from "expo-haptics";
 import { canOpenURL, openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
-import { AppState, Share } from "react-native";
+import { AccessibilityInfo, AppState, Share, TextInput } from "react-native";
 
 import { createDeviceServices } from "./createDeviceServices";
 
@@ -14,7 +14,7 @@ jest.mock("expo-linking");
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("expo-sharing");
 
-const { haptics, lifecycle, links, sharing, storage } = createDeviceServices();
+const { haptics, lifecycle, links, screenReader, sharing, storage } = createDeviceServices();
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -75,6 +75,17 @@ test.each([
   jest.mocked(AppState.addEventListener).mock.calls[0]![1](appState);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test.each([
+  ["moves to the view", null, [["title", "focus"]]],
+  ["stays in a focused text input", "input", []],
+])("the screen reader's focus %s", (_title, focusedInput, expectedCalls) => {
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce(focusedInput);
+
+  screenReader.moveFocus("title");
+
+  expect(jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls).toEqual(expectedCalls);
 });
 
 test("the haptic is a light impact", () => {

@@ -4,7 +4,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { openSettings, openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
-import { AccessibilityInfo, AppState, Share } from "react-native";
+import { AccessibilityInfo, AppState, Share, TextInput } from "react-native";
 
 import type { AppLifecycle, Haptics, ScreenReader, Services, Sharing, SystemLinks } from "../services";
 import { deviceFiles } from "./deviceFiles";
@@ -46,6 +46,11 @@ const screenReader: ScreenReader = {
     void AccessibilityInfo.isScreenReaderEnabled().then(listener);
     const subscription = AccessibilityInfo.addEventListener("screenReaderChanged", listener);
     return () => subscription.remove();
+  },
+  moveFocus(view) {
+    if (!TextInput.State.currentlyFocusedInput()) {
+      AccessibilityInfo.sendAccessibilityEvent(view, "focus");
+    }
   },
 };
 
