@@ -16,12 +16,13 @@ import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
-import { MonthPicker } from "./MonthPicker";
+import { MAX_YEAR, MonthPicker } from "./MonthPicker";
 import { OptionGrid } from "./OptionGrid";
 import { PeriodStepper } from "./PeriodStepper";
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const MAX_WEEK_COUNT = 6;
+const LAST_MONTH = `${MAX_YEAR}-12`;
 
 interface CalendarProps {
   value?: LocalDate;
@@ -59,7 +60,9 @@ export function Calendar({ value, today, onSelect }: CalendarProps): ReactNode {
         title={title}
         titleAccessibleName={t("pickers.chooseYear", { period: title })}
         onPressTitle={() => setIsChoosingMonth(true)}
-        onStep={(direction) => setMonth(shiftMonth(month, direction))}
+        onStep={(direction) =>
+          setMonth(month === LAST_MONTH && direction > 0 ? month : shiftMonth(month, direction))
+        }
       />
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_OFFSETS.map((offset) => (

@@ -8,6 +8,13 @@ import { PeriodStepper } from "./PeriodStepper";
 
 const YEARS_PER_PAGE = 12;
 const TWELVE_OFFSETS = Array.from({ length: 12 }, (_, index) => index);
+const MIN_YEAR = 1900;
+/** A `YearMonth` has a year of four digits. */
+export const MAX_YEAR = 9999;
+
+function clampYear(year: number): number {
+  return Math.min(Math.max(year, MIN_YEAR), MAX_YEAR);
+}
 
 interface MonthPickerProps {
   value?: YearMonth;
@@ -20,11 +27,11 @@ interface MonthPickerProps {
 export function MonthPicker({ value, today, initialStep, onSelect }: MonthPickerProps): ReactNode {
   const { t, formatDate } = useI18n();
   const [step, setStep] = useState(initialStep);
-  const [year, setYear] = useState(getYear(value ?? today));
+  const [year, setYear] = useState(clampYear(getYear(value ?? today)));
 
   if (step === "year") {
     // The page reaches ten years ahead, which is how long a passport lasts.
-    const firstYear = year - 1;
+    const firstYear = Math.min(clampYear(year - 1), MAX_YEAR - YEARS_PER_PAGE + 1);
     const title = `${firstYear}–${firstYear + YEARS_PER_PAGE - 1}`;
     return (
       <>
@@ -32,7 +39,7 @@ export function MonthPicker({ value, today, initialStep, onSelect }: MonthPicker
           title={title}
           titleAccessibleName={title}
           onPressTitle={() => setStep("month")}
-          onStep={(direction) => setYear(year + direction * YEARS_PER_PAGE)}
+          onStep={(direction) => setYear(clampYear(year + direction * YEARS_PER_PAGE))}
         />
         <OptionGrid
           label={title}
@@ -57,7 +64,7 @@ export function MonthPicker({ value, today, initialStep, onSelect }: MonthPicker
         title={String(year)}
         titleAccessibleName={t("pickers.chooseYear", { period: year })}
         onPressTitle={() => setStep("year")}
-        onStep={(direction) => setYear(year + direction)}
+        onStep={(direction) => setYear(clampYear(year + direction))}
       />
       <OptionGrid
         label={String(year)}

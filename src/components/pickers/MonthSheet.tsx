@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { type LocalDate, type YearMonth } from "../../domain/dates";
+import type { LocalDate, YearMonth } from "../../domain/dates";
 import { Button, type UserAction } from "../controls/Button";
 import { useCloseOverlay } from "../overlays/OverlayHost";
 import { Sheet } from "../overlays/Sheet";

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useI18n } from "../../i18n/I18nContext";
@@ -7,6 +7,7 @@ import { RADIUS, SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
 import { IconButton } from "../controls/IconButton";
 import { Touchable } from "../controls/Touchable";
+import { useAnnouncement } from "../feedback/useAnnouncement";
 import { Icon } from "../Icon";
 
 interface PeriodStepperProps {
@@ -25,6 +26,14 @@ export function PeriodStepper({
 }: PeriodStepperProps): ReactNode {
   const { t } = useI18n();
   const { isSimple } = useTheme();
+  const [hasStepped, setHasStepped] = useState(false);
+  // The focus stays on the pressed button, so a screen reader would not read the new title.
+  useAnnouncement(hasStepped ? title : undefined);
+
+  const stepPeriod = (direction: -1 | 1): void => {
+    setHasStepped(true);
+    onStep(direction);
+  };
   const titleButton = (
     <Touchable
       role="button"
@@ -42,9 +51,9 @@ export function PeriodStepper({
     <View>
       {isSimple && titleButton}
       <View style={styles.row}>
-        <IconButton icon="chevron-back" label={t("pickers.earlier")} onPress={() => onStep(-1)} />
+        <IconButton icon="chevron-back" label={t("pickers.earlier")} onPress={() => stepPeriod(-1)} />
         {!isSimple && titleButton}
-        <IconButton icon="chevron-forward" label={t("pickers.later")} onPress={() => onStep(1)} />
+        <IconButton icon="chevron-forward" label={t("pickers.later")} onPress={() => stepPeriod(1)} />
       </View>
     </View>
   );
