@@ -9,7 +9,6 @@ import { GroupedList } from "../../components/lists/GroupedList";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectVisibleDeletions } from "../../store/recentlyDeleted/selectors";
-import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { StackScreen } from "../shared/StackScreen";
 import { DeletionRow } from "./DeletionRow";
@@ -17,7 +16,6 @@ import { useDeletionDialogs } from "./useDeletionDialogs";
 
 export function RecentlyDeletedScreen(): ReactNode {
   const { t } = useI18n();
-  const { isStacked } = useTheme();
   const groups = useAppSelector(selectVisibleDeletions);
   const sections = useMemo(() => [{ key: "deletions", items: groups }], [groups]);
   const { openGroup, confirmPurge } = useDeletionDialogs();
@@ -39,7 +37,6 @@ export function RecentlyDeletedScreen(): ReactNode {
     >
       <GroupedList
         sections={sections}
-        dividerInset={isStacked ? SPACING.lg : undefined}
         renderItem={(group) => <DeletionRow group={group} onPress={openGroup} />}
         header={
           <>
