@@ -12,6 +12,7 @@ export const search: Translation<typeof english> = {
     title: "Nichts gefunden",
     message: "Versuche ein anderes Wort oder nur einen Teil davon.",
   },
+  noUnlockedResults: "Außerhalb deiner Dokumente wurde nichts gefunden.",
   resultCount: {
     one: "%{count} Treffer",
     other: "%{count} Treffer",

@@ -9,6 +9,7 @@ export const search = {
     title: "Nothing found",
     message: "Try another word, or just a part of it.",
   },
+  noUnlockedResults: "Nothing found outside your documents.",
   resultCount: {
     one: "%{count} result",
     other: "%{count} results",

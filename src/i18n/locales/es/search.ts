@@ -13,6 +13,7 @@ export const search: Translation<typeof english> = {
     title: "Sin resultados",
     message: "Prueba con otra palabra o solo con una parte.",
   },
+  noUnlockedResults: "Sin resultados fuera de tus documentos.",
   resultCount: {
     one: "%{count} resultado",
     other: "%{count} resultados",

@@ -12,6 +12,7 @@ export const search: Translation<typeof english> = {
     title: "Aucun résultat",
     message: "Essayez un autre mot, ou seulement une partie.",
   },
+  noUnlockedResults: "Aucun résultat en dehors de vos documents.",
   resultCount: {
     one: "%{count} résultat",
     other: "%{count} résultats",

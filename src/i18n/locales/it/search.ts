@@ -13,6 +13,7 @@ export const search: Translation<typeof english> = {
     title: "Nessun risultato",
     message: "Prova un’altra parola, o solo una parte.",
   },
+  noUnlockedResults: "Nessun risultato al di fuori dei documenti.",
   resultCount: {
     one: "%{count} risultato",
     other: "%{count} risultati",

@@ -12,6 +12,7 @@ export const search: Translation<typeof english> = {
     title: "Niets gevonden",
     message: "Probeer een ander woord, of een deel ervan.",
   },
+  noUnlockedResults: "Niets gevonden buiten je documenten.",
   resultCount: {
     one: "%{count} resultaat",
     other: "%{count} resultaten",

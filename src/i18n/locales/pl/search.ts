@@ -12,6 +12,7 @@ export const search: Translation<typeof english> = {
     title: "Brak wyników",
     message: "Spróbuj innego słowa albo jego części.",
   },
+  noUnlockedResults: "Poza dokumentami nic nie znaleziono.",
   resultCount: {
     one: "%{count} wynik",
     few: "%{count} wyniki",
