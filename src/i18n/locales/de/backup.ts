@@ -7,7 +7,7 @@ export const backup: Translation<typeof english> = {
   keepOpen: "Lass Nidelo geöffnet, bis alles fertig ist.",
   last: {
     never: "Noch keine erstellt",
-    today: "Zuletzt heute",
+    today: "Zuletzt heute erstellt",
     onDate: "Zuletzt am %{date}",
   },
   reminder: {
@@ -24,7 +24,7 @@ export const backup: Translation<typeof english> = {
     savedQuestion: "Hast du die Sicherung gespeichert?",
     savedExplanation:
       "Nidelo sieht nicht, wo die Datei gelandet ist. Am sichersten liegt sie außerhalb dieses Handys.",
-    saved: "Ja, ist gespeichert",
+    saved: "Ja, gespeichert",
     done: "Sicherung gespeichert",
     failed: "Die Sicherung wurde nicht gespeichert",
     missingPhotos: {

@@ -11,7 +11,7 @@ export const documents: Translation<typeof english> = {
     other: "%{count} weitere zu prüfen",
   },
   noExpiry: "Kein Ablaufdatum",
-  ended: "Endete am %{date}",
+  ended: "Galt bis %{date}",
   lastDay: "Heute letzter Tag",
   daysLeft: {
     one: "Noch %{count} Tag",

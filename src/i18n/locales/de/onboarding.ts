@@ -13,11 +13,12 @@ export const onboarding: Translation<typeof english> = {
   },
   currency: {
     title: "Welche Währung nutzt du?",
-    message: "Jeder Beleg kann trotzdem seine eigene haben.",
+    message: "Für einzelne Belege kannst du eine andere wählen.",
   },
   contact: {
     title: "Wen möchtest du im Notfall anrufen?",
-    message: "Diese Person bekommt eine große Anruftaste auf deiner Startseite. Das geht auch später.",
+    message:
+      "Für diese Person erscheint eine große Anruftaste auf deiner Startseite. Du kannst sie auch später eintragen.",
   },
   privacy: "Kein Konto. Alles bleibt auf diesem Handy.",
   finish: "Los geht’s",

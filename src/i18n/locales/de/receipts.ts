@@ -34,10 +34,10 @@ export const receipts: Translation<typeof english> = {
   },
   empty: {
     title: "Noch keine Belege",
-    message: "Heb ein Foto davon auf, dann hast du es im Garantiefall gleich zur Hand.",
+    message: "Fotografiere deine Belege, dann hast du sie im Garantiefall gleich zur Hand.",
   },
   noResults: {
-    title: "Kein Beleg passt",
+    title: "Keine passenden Belege",
     message: "Versuche ein anderes Wort oder weniger Filter.",
     action: "Alle Belege zeigen",
   },

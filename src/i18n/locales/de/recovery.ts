@@ -10,7 +10,7 @@ export const recovery: Translation<typeof english> = {
     missingIndex: {
       title: "Ein Teil deiner Daten fehlt",
       message:
-        "Nidelo hat nur einen Teil gefunden, vielleicht weil das Einspielen einer Sicherung unterbrochen wurde. Was da ist, bleibt unberührt.",
+        "Nidelo hat nicht alles gefunden, vielleicht weil das Einspielen einer Sicherung unterbrochen wurde. Was da ist, bleibt unberührt.",
     },
     newerVersion: {
       title: "Nidelo braucht ein Update",
@@ -19,7 +19,7 @@ export const recovery: Translation<typeof english> = {
     },
   },
   retryFailed: "Deine Daten lassen sich weiterhin nicht öffnen.",
-  export: "Lesbares exportieren",
+  export: "Lesbare Daten exportieren",
   exportReady: "Das ließ sich lesen",
   recoveredList: "Gerettete Artikel",
   recoveredPhoto: "Gerettetes Foto %{number}",

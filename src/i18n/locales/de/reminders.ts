@@ -40,7 +40,7 @@ export const reminders: Translation<typeof english> = {
     off: "Erinnerungen sind aus. Aufgaben werden gespeichert, aber dein Handy meldet sich nicht.",
     blocked:
       "Dein Handy blendet Erinnerungen aus. Schalte in seinen Einstellungen für Nidelo „Erinnerungen“ ein.",
-    failed: "Dein Handy konnte einige Erinnerungen nicht stellen. Es ist trotzdem alles gespeichert.",
+    failed: "Dein Handy konnte einige Erinnerungen nicht einplanen. Es ist trotzdem alles gespeichert.",
     turnOn: "Einschalten",
   },
   settings: {
@@ -51,7 +51,7 @@ export const reminders: Translation<typeof english> = {
     sendTest: "Test-Erinnerung senden",
     testSent: "In wenigen Sekunden kommt eine Test-Erinnerung.",
     testNeedsPermission: "Schalte zuerst die Mitteilungen ein und versuche es dann erneut.",
-    testFailed: "Dein Handy konnte die Test-Erinnerung nicht stellen. Versuche es gleich noch einmal.",
+    testFailed: "Dein Handy konnte die Test-Erinnerung nicht einplanen. Versuche es gleich noch einmal.",
   },
   help: {
     title: "Wenn eine Erinnerung zu spät kommt",
@@ -60,7 +60,7 @@ export const reminders: Translation<typeof english> = {
     tips: {
       sound: {
         title: "Ton erlauben",
-        text: "Lautlos, „Nicht stören“ und Fokus halten Erinnerungen still. Füge Nidelo zu den Apps hinzu, die dich stören dürfen.",
+        text: "Lautlos, „Nicht stören“ und Fokus schalten Erinnerungen stumm. Füge Nidelo zu den Apps hinzu, die dich stören dürfen.",
       },
       summary: {
         title: "Sofort zustellen",
@@ -76,7 +76,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Nidelo ab und zu öffnen",
-        text: "Ein Handy fasst nur eine begrenzte Zahl an Erinnerungen, und jedes Öffnen füllt sie auf. Öffne die App auch auf Reisen, damit die Erinnerungen der Ortszeit folgen.",
+        text: "Ein Handy merkt sich nur eine begrenzte Zahl von Erinnerungen. Bei jedem Öffnen plant Nidelo die nächsten ein. Öffne die App auch auf Reisen, damit die Erinnerungen der Ortszeit folgen.",
       },
     },
   },

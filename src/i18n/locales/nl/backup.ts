@@ -24,7 +24,7 @@ export const backup: Translation<typeof english> = {
     savedQuestion: "Heb je de back-up opgeslagen?",
     savedExplanation:
       "Nidelo ziet niet waar het bestand heen is gegaan. Het staat het veiligst buiten deze telefoon.",
-    saved: "Ja, is opgeslagen",
+    saved: "Ja, opgeslagen",
     done: "Back-up opgeslagen",
     failed: "De back-up is niet opgeslagen",
     missingPhotos: {
@@ -106,7 +106,7 @@ export const backup: Translation<typeof english> = {
       "Dit bestand is meer dan 16 niveaus diep genest. Dat komt in een back-up van Nidelo niet voor.",
     tooManyRecords: "Er zijn meer dan de 100.000 items die in een back-up passen.",
     readFailed:
-      "Het bestand ging niet open. Sla het eerst op deze telefoon op, kijk of er ruimte vrij is en probeer het opnieuw.",
+      "Het bestand kon niet worden geopend. Sla het eerst op deze telefoon op, kijk of er ruimte vrij is en probeer het opnieuw.",
     writeFailed:
       "Je telefoon kon de gegevens niet opslaan. Kijk of er ruimte vrij is en probeer het opnieuw.",
     shareFailed: "Delen is niet gelukt. Probeer het zo nog eens.",

@@ -49,7 +49,7 @@ export const common: Translation<typeof english> = {
     keepEditing: "Verder bewerken",
   },
   renderError: {
-    title: "Dit scherm ging niet open",
+    title: "Dit scherm kon niet worden geopend",
     message: "Alles wat je hebt opgeslagen, is er nog.",
     action: "Terug naar Start",
   },

@@ -11,7 +11,7 @@ export const documents: Translation<typeof english> = {
     other: "Nog %{count} om te bekijken",
   },
   noExpiry: "Geen vervaldatum",
-  ended: "Geëindigd op %{date}",
+  ended: "Verlopen op %{date}",
   lastDay: "Vandaag laatste dag",
   daysLeft: {
     one: "Nog %{count} dag",
@@ -35,7 +35,8 @@ export const documents: Translation<typeof english> = {
   },
   empty: {
     title: "Je papieren op één plek",
-    message: "Voeg een paspoort, rijbewijs of polis toe en Nidelo herinnert je voordat het verloopt.",
+    message:
+      "Voeg een paspoort, rijbewijs of polis toe en Nidelo laat het je weten voordat er iets verloopt.",
     action: "Document toevoegen",
   },
   editor: {

@@ -13,11 +13,11 @@ export const onboarding: Translation<typeof english> = {
   },
   currency: {
     title: "Welke valuta gebruik je?",
-    message: "Elke bon kan toch een eigen valuta hebben.",
+    message: "Per bon kun je ook een andere valuta kiezen.",
   },
   contact: {
     title: "Wie bel je in geval van nood?",
-    message: "Deze persoon krijgt een grote belknop op je startscherm. Dit kan ook later.",
+    message: "Voor deze persoon komt er een grote belknop op Start. Je kunt dit ook later invullen.",
   },
   privacy: "Geen account. Alles blijft op deze telefoon.",
   finish: "Aan de slag",

@@ -4,7 +4,7 @@ import type { recovery as english } from "../en/recovery";
 export const recovery: Translation<typeof english> = {
   failures: {
     unreadable: {
-      title: "Je gegevens gingen niet open",
+      title: "Je gegevens konden niet worden geopend",
       message: "Nidelo heeft niets gewijzigd of verwijderd. Je telefoon opnieuw opstarten helpt vaak.",
     },
     missingIndex: {
@@ -15,10 +15,10 @@ export const recovery: Translation<typeof english> = {
     newerVersion: {
       title: "Nidelo heeft een update nodig",
       message:
-        "Je gegevens komen uit een nieuwere versie. Alles is er nog en gaat open zodra je de app bijwerkt.",
+        "Je gegevens komen uit een nieuwere versie. Alles is er nog, en je kunt er weer bij zodra je de app bijwerkt.",
     },
   },
-  retryFailed: "Je gegevens gaan nog steeds niet open.",
+  retryFailed: "Je gegevens kunnen nog steeds niet worden geopend.",
   export: "Exporteren wat leesbaar is",
   exportReady: "Dit was nog te lezen",
   recoveredList: "Herstelde artikelen",

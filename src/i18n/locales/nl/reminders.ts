@@ -25,7 +25,7 @@ export const reminders: Translation<typeof english> = {
     beforeExpiry: "Verloopt op %{date}.",
     onExpiry: "Verloopt vandaag, %{date}.",
     lockedTitle: "Een document vraagt je aandacht",
-    lockedBody: "Open Nidelo om te zien welk.",
+    lockedBody: "Open Nidelo om te zien welk document.",
     warranty: "De garantie loopt af op %{date}.",
     openAppTitle: "Je hebt meer herinneringen",
     openAppBody: "Open Nidelo om te zien wat er komt en ze te blijven ontvangen.",
@@ -34,7 +34,7 @@ export const reminders: Translation<typeof english> = {
   },
   permission: {
     title: "Herinneringen aanzetten?",
-    message: "Om je op tijd te herinneren heeft Nidelo toestemming nodig om meldingen te tonen.",
+    message: "Om je op tijd een herinnering te sturen, heeft Nidelo toestemming nodig om meldingen te tonen.",
   },
   banner: {
     off: "Herinneringen staan uit. Taken worden opgeslagen, maar je telefoon laat niets horen.",
@@ -59,8 +59,8 @@ export const reminders: Translation<typeof english> = {
       "Je telefoon bezorgt de herinneringen, en een paar instellingen kunnen ze tegenhouden. De namen verschillen iets per telefoon.",
     tips: {
       sound: {
-        title: "Laat het geluid toe",
-        text: "De stille modus, Niet storen en Focus houden herinneringen stil. Voeg Nidelo toe aan de apps die mogen storen.",
+        title: "Sta geluid toe",
+        text: "De stille modus, Niet storen en Focus dempen herinneringen. Voeg Nidelo toe aan de apps die mogen storen.",
       },
       summary: {
         title: "Direct laten bezorgen",
@@ -76,7 +76,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Open Nidelo af en toe",
-        text: "Een telefoon bewaart maar een beperkt aantal herinneringen, en elk bezoek vult ze aan. Open de app ook op reis, dan volgen ze de lokale tijd.",
+        text: "Een telefoon bewaart maar een beperkt aantal herinneringen. Telkens als je Nidelo opent, worden ze aangevuld. Open de app ook op reis, dan volgen ze de lokale tijd.",
       },
     },
   },

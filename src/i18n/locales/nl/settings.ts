@@ -15,7 +15,7 @@ export const settings: Translation<typeof english> = {
       description: "Huiswerk, toetsen, boodschappen en uitgaven",
     },
     everyday: {
-      name: "Alledaags",
+      name: "Dagelijks leven",
       description: "Rekeningen, boodschappen, bonnen en documenten",
     },
     simple: {

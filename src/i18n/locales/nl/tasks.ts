@@ -72,7 +72,7 @@ export const tasks: Translation<typeof english> = {
   },
   empty: {
     title: "Nog geen taken",
-    message: "Schrijf het één keer op, en Nidelo herinnert je op tijd.",
+    message: "Schrijf het één keer op, en Nidelo herinnert je er op tijd aan.",
   },
   allDone: {
     title: "Alles gedaan",

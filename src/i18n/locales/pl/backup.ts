@@ -4,7 +4,7 @@ import type { backup as english } from "../en/backup";
 export const backup: Translation<typeof english> = {
   unencrypted:
     "Kopia nie jest szyfrowana. Każdy, kto ma plik, może go odczytać, więc trzymaj go w bezpiecznym miejscu.",
-  keepOpen: "Nie zamykaj Nidelo, dopóki to trwa.",
+  keepOpen: "Nie zamykaj Nidelo, aż wszystko będzie gotowe.",
   last: {
     never: "Jeszcze żadnej nie ma",
     today: "Ostatnia: dziś",
@@ -102,7 +102,7 @@ export const backup: Translation<typeof english> = {
   field: "Pole „%{field}”",
   failures: {
     notBackup:
-      "Ten plik nie jest kopią Nidelo. Poszukaj pliku, którego nazwa zaczyna się od „nidelo-backup”.",
+      "Ten plik nie jest kopią zapasową Nidelo. Poszukaj pliku, którego nazwa zaczyna się od „nidelo-backup”.",
     incomplete: "Ta kopia jest niepełna. Skopiuj lub pobierz plik jeszcze raz i spróbuj ponownie.",
     damaged: "Ta kopia jest uszkodzona. Spróbuj użyć oryginalnego pliku lub wcześniejszej kopii.",
     newerVersion: "Ta kopia pochodzi z nowszej wersji Nidelo. Zaktualizuj aplikację i spróbuj ponownie.",

@@ -12,7 +12,7 @@ export const lock: Translation<typeof english> = {
     description: "Skanem twarzy, odciskiem palca lub kodem",
   },
   noPasscode: {
-    title: "Telefon potrzebuje najpierw kodu",
+    title: "Najpierw ustaw kod w telefonie",
     message: "Nidelo korzysta z blokady ekranu telefonu. Włącz ją w ustawieniach telefonu i wróć tutaj.",
   },
 };

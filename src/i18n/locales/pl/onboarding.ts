@@ -13,11 +13,11 @@ export const onboarding: Translation<typeof english> = {
   },
   currency: {
     title: "Jakiej waluty używasz?",
-    message: "Każdy paragon może mieć własną.",
+    message: "Dla każdego paragonu możesz wybrać inną.",
   },
   contact: {
     title: "Do kogo dzwonić w nagłej sytuacji?",
-    message: "Ta osoba dostanie duży przycisk połączenia na ekranie Start. Możesz ją też dodać później.",
+    message: "Na ekranie Start pojawi się duży przycisk połączenia z tą osobą. Możesz ją też dodać później.",
   },
   privacy: "Bez konta. Wszystko zostaje w tym telefonie.",
   finish: "Zaczynamy",

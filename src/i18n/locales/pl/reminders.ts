@@ -67,7 +67,7 @@ export const reminders: Translation<typeof english> = {
         text: "Jeśli używasz podsumowania według planu, w powiadomieniach Nidelo wybierz dostarczanie natychmiastowe.",
       },
       battery: {
-        title: "Znieś limit baterii",
+        title: "Wyłącz ograniczenia baterii",
         text: "W ustawieniach aplikacji Nidelo otwórz „Bateria” i wybierz „Bez ograniczeń”.",
       },
       hibernation: {
@@ -76,7 +76,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Otwieraj Nidelo co jakiś czas",
-        text: "Telefon mieści ograniczoną liczbę przypomnień, a każde otwarcie je uzupełnia. Otwórz aplikację także w podróży, aby trzymały się czasu lokalnego.",
+        text: "Telefon mieści ograniczoną liczbę przypomnień, a każde otwarcie je uzupełnia. Otwórz aplikację także w podróży, aby przychodziły według czasu lokalnego.",
       },
     },
   },

@@ -20,7 +20,7 @@ export const settings: Translation<typeof english> = {
     },
     simple: {
       name: "Prosty",
-      description: "Duży tekst, duże przyciski i telefon jednym dotknięciem",
+      description: "Duży tekst, duże przyciski i połączenie jednym dotknięciem",
     },
   },
   language: "Język",
@@ -62,5 +62,5 @@ export const settings: Translation<typeof english> = {
   },
   version: "Wersja %{version}",
   privacy:
-    "Twoje zadania, listy, paragony, dokumenty i zdjęcia zostają w tym telefonie. Nidelo nie ma konta, reklam ani połączenia z internetem. Poza telefon trafia tylko to, co udostępnisz lub zapiszesz w kopii zapasowej.",
+    "Twoje zadania, listy, paragony, dokumenty i zdjęcia zostają w tym telefonie. Nidelo działa bez konta, bez reklam i bez połączenia z internetem. Poza telefon trafia tylko to, co udostępnisz lub zapiszesz w kopii zapasowej.",
 };

@@ -12,7 +12,7 @@ export const spending: Translation<typeof english> = {
   },
   empty: {
     title: "Brak paragonów w tym miesiącu",
-    message: "Dodaj jeden, aby zobaczyć, na co idą pieniądze.",
+    message: "Dodaj paragon, aby zobaczyć, na co idą pieniądze.",
   },
   budget: {
     label: "Budżet",
@@ -32,6 +32,6 @@ export const spending: Translation<typeof english> = {
       many: "%{count} rachunków i subskrypcji",
       other: "%{count} rachunku i subskrypcji",
     },
-    explanation: "To średnia z zadań cyklicznych. Rachunek liczy się do sumy, gdy dodasz go do wydatków.",
+    explanation: "To średnia z zadań cyklicznych. Rachunek wlicza się do sumy, gdy dodasz go do wydatków.",
   },
 };
