@@ -1,29 +1,25 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../components/AppText";
 import { Button } from "../../components/controls/Button";
 import { Hint } from "../../components/feedback/Hint";
 import { useAnnouncement } from "../../components/feedback/useAnnouncement";
-import { ScreenTitle } from "../../components/layout/Headers";
-import { ChoiceList } from "../../components/lists/ChoiceList";
-import { Logo } from "../../components/Logo";
+import { Card } from "../../components/layout/Card";
 import { CurrencyList } from "../../components/money/CurrencyList";
 import { useBackButton } from "../../components/overlays/useBackButton";
 import { useAppDispatch } from "../../hooks/storeHooks";
 import { useForm } from "../../hooks/useForm";
 import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
-import { LANGUAGE_OPTIONS } from "../../i18n/languageNames";
 import { finishFirstRun } from "../../store/core/finishFirstRun";
-import { SPACING } from "../../theme/tokens";
 import { useRestoreBackup } from "../backup/useRestoreBackup";
 import { createContactDraft, parseContactDraft } from "../settings/contactDraft";
 import { EmergencyContactFields } from "../settings/EmergencyContactFields";
-import { TextSizeControl } from "../settings/TextSizeControl";
+import { TextSizeRow } from "../settings/TextSizeRow";
 import { Screen } from "../shared/Screen";
+import { LanguageCards } from "./LanguageCards";
 import { ModeCards } from "./ModeCards";
 import { StepHeader } from "./StepHeader";
+import { WelcomeHeader } from "./WelcomeHeader";
 
 const STEPS = ["language", "mode", "currency", "contact"] as const;
 
@@ -41,22 +37,22 @@ export function FirstRunScreen(): ReactNode {
 
   const contactForm = useForm({
     createDraft: () => createContactDraft(settings),
-    parseDraft: (draft) => (hasContactStep ? parseContactDraft(t, draft) : { value: {} }),
+    parseDraft: (draft) => (hasContactStep ? parseContactDraft(draft, t) : { value: {} }),
     save: (contact) => dispatch(finishFirstRun(contact)),
   });
   const goForward = (): void => (isLastStep ? void contactForm.submit() : setStepIndex(stepIndex + 1));
-  const goBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
-  useBackButton(goBack);
+  const goBack = (): void => setStepIndex(stepIndex - 1);
+  useBackButton(stepIndex > 0 ? goBack : undefined);
   useAnnouncement(t(`onboarding.${step}.title`));
 
-  const introduction = (
-    <View style={styles.introduction}>
-      {/* The header scrolls, to leave room for a field above the keyboard on a small phone. */}
-      <StepHeader stepNumber={stepIndex + 1} stepCount={stepCount} onBack={goBack} />
-      {step === "language" && <Logo size={56} />}
-      <ScreenTitle>{t(`onboarding.${step}.title`)}</ScreenTitle>
-      <AppText color="textMuted">{t(`onboarding.${step}.message`)}</AppText>
-    </View>
+  const stepHeader = (
+    <StepHeader
+      title={t(`onboarding.${step}.title`)}
+      message={t(`onboarding.${step}.message`)}
+      stepNumber={stepIndex + 1}
+      stepCount={stepCount}
+      onBack={goBack}
+    />
   );
 
   return (
@@ -74,40 +70,35 @@ export function FirstRunScreen(): ReactNode {
     >
       {step === "language" && (
         <>
-          {introduction}
-          <ChoiceList
-            label={t("settings.language")}
-            options={LANGUAGE_OPTIONS}
-            value={settings.language}
-            onChange={(language) => changeSettings({ language })}
-          />
+          <WelcomeHeader />
+          <LanguageCards value={settings.language} onChange={(language) => changeSettings({ language })} />
         </>
       )}
       {step === "mode" && (
         <>
-          {introduction}
+          {stepHeader}
           <ModeCards value={settings.mode} onChange={(mode) => changeSettings({ mode })} />
-          {settings.mode === "simple" && <TextSizeControl />}
+          {settings.mode === "simple" && (
+            <Card>
+              <TextSizeRow />
+            </Card>
+          )}
           <Hint icon="lock-closed-outline" text={t("onboarding.privacy")} />
         </>
       )}
       {step === "currency" && (
         <CurrencyList
-          header={introduction}
+          header={stepHeader}
           value={settings.currency}
           onChange={(currency) => changeSettings({ currency })}
         />
       )}
       {step === "contact" && (
         <>
-          {introduction}
+          {stepHeader}
           <EmergencyContactFields form={contactForm} onSubmit={goForward} />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-});

@@ -18,6 +18,7 @@ export function EmergencyContactFields({ form, onSubmit }: EmergencyContactField
         label={t("settings.contact.name")}
         {...form.bindTextField("name")}
         autoCapitalize="words"
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.focusField("phone")}

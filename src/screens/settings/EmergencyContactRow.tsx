@@ -41,7 +41,7 @@ function EmergencyContactSheet(): ReactNode {
   const settings = useAppSelector(selectSettings);
   const form = useForm({
     createDraft: () => createContactDraft(settings),
-    parseDraft: (draft) => parseContactDraft(t, draft, settings.emergencyName),
+    parseDraft: (draft) => parseContactDraft(draft, t, settings.emergencyName),
     save: (contact) => dispatch(commitAction(updateSettings(contact))),
   });
   return (

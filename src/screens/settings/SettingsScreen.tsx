@@ -17,8 +17,8 @@ import { RecentlyDeletedRow } from "../recentlyDeleted/RecentlyDeletedRow";
 import { RemindersSection } from "../reminders/RemindersSection";
 import { StackScreen } from "../shared/StackScreen";
 import { AboutSection } from "./AboutSection";
+import { AppearanceSection } from "./AppearanceSection";
 import { EmergencyContactRow } from "./EmergencyContactRow";
-import { LookSection } from "./LookSection";
 import { getModeOptions } from "./modeOptions";
 
 export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNode {
@@ -48,7 +48,7 @@ export function SettingsScreen({ route }: StackScreenProps<"Settings">): ReactNo
           <EmergencyContactRow isInitiallyOpen={route.params?.section === "emergencyContact"} />
         </RowCard>
       </Section>
-      <LookSection />
+      <AppearanceSection />
       <RemindersSection />
       <Section title={t("settings.sections.data")}>
         <BackupRows />

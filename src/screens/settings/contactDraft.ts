@@ -22,22 +22,22 @@ export function createContactDraft({
 
 /** Two empty fields mean no contact. The number is stored as the user wrote it. */
 export function parseContactDraft(
-  t: Translate,
   draft: ContactDraft,
+  t: Translate,
   storedName?: string,
 ): ParseResult<ContactDraft, EmergencyContact> {
   const name = draft.name.trim();
   const phone = draft.phone.trim();
   const errors = {
     name: getTextError(t, draft.name, { maxLength: MAX_NAME_LENGTH, storedText: storedName }),
-    phone: getPhoneError(t, name, phone),
+    phone: getPhoneError(name, phone, t),
   };
   return hasErrors(errors)
     ? { errors }
     : { value: { emergencyName: name || undefined, emergencyPhone: phone || undefined } };
 }
 
-function getPhoneError(t: Translate, name: string, phone: string): string | undefined {
+function getPhoneError(name: string, phone: string, t: Translate): string | undefined {
   if (phone === "") {
     return name === "" ? undefined : t("settings.contact.phoneMissing");
   }

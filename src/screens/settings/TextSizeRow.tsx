@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "../../components/AppText";
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
 import { getAppTextScale, getMinTextScale } from "../../theme/createTheme";
+import { ControlRow } from "./ControlRow";
 
 const TEXT_SIZES = [
   { value: 1, name: "normal" },
@@ -12,19 +12,18 @@ const TEXT_SIZES = [
   { value: 1.6, name: "extraLarge" },
 ] as const;
 
-export function TextSizeControl(): ReactNode {
+export function TextSizeRow(): ReactNode {
   const { t } = useI18n();
   const [settings, changeSettings] = useSettings();
   const textSizes = TEXT_SIZES.filter(({ value }) => value >= getMinTextScale(settings.mode));
   return (
-    <>
-      <AppText variant="bodyStrong">{t("settings.textSize")}</AppText>
+    <ControlRow icon="text-outline" label={t("settings.textSize")}>
       <SegmentedControl
         label={t("settings.textSize")}
         options={textSizes.map(({ value, name }) => ({ value, label: t(`settings.textSizes.${name}`) }))}
         value={getAppTextScale(settings)}
         onChange={(textScale) => changeSettings({ textScale })}
       />
-    </>
+    </ControlRow>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { SegmentedControl } from "../../components/controls/SegmentedControl";
 import { Hint } from "../../components/feedback/Hint";
@@ -9,11 +8,11 @@ import { SwitchRow } from "../../components/lists/Row";
 import { THEMES } from "../../domain/settings";
 import { useSettings } from "../../hooks/useSettings";
 import { useI18n } from "../../i18n/I18nContext";
-import { SPACING } from "../../theme/tokens";
-import { ColourSwatches } from "./ColourSwatches";
-import { TextSizeControl } from "./TextSizeControl";
+import { ColourRow } from "./ColourRow";
+import { ControlRow } from "./ControlRow";
+import { TextSizeRow } from "./TextSizeRow";
 
-export function LookSection(): ReactNode {
+export function AppearanceSection(): ReactNode {
   const { t } = useI18n();
   const [settings, changeSettings] = useSettings();
   const isSimple = settings.mode === "simple";
@@ -21,19 +20,16 @@ export function LookSection(): ReactNode {
   return (
     <Section title={t("settings.sections.look")}>
       <RowCard>
-        <View style={styles.controls}>
+        <ControlRow icon="sunny-outline" label={t("settings.theme")}>
           <SegmentedControl
             label={t("settings.theme")}
             options={THEMES.map((theme) => ({ value: theme, label: t(`settings.themes.${theme}`) }))}
             value={settings.theme}
             onChange={(theme) => changeSettings({ theme })}
           />
-          <ColourSwatches
-            value={settings.colourTheme}
-            onChange={(colourTheme) => changeSettings({ colourTheme })}
-          />
-          <TextSizeControl />
-        </View>
+        </ControlRow>
+        <ColourRow />
+        <TextSizeRow />
         {!isSimple && (
           <SwitchRow
             icon="contrast-outline"
@@ -47,7 +43,3 @@ export function LookSection(): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, padding: SPACING.lg },
-});
