@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FieldError } from "../../components/feedback/Hint";
+import { useAnnouncement } from "../../components/feedback/useAnnouncement";
 import { NavigationBar } from "../../components/layout/Headers";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { useOverlay } from "../../components/overlays/OverlayHost";
@@ -44,8 +45,15 @@ function LockCover({ onBack }: { onBack: () => void }): ReactNode {
   const { t } = useI18n();
   const notice = useAppSelector((state) => state.notice.content);
   useBackButton(onBack);
+  useAnnouncement(t("lock.title"));
   return (
-    <View role="dialog" aria-modal aria-label={t("lock.title")} style={styles.fill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={t("lock.title")}
+      onAccessibilityEscape={onBack}
+      style={styles.fill}
+    >
       <ScreenLayout
         header={
           <NavigationBar leadingAction={{ icon: "chevron-back", label: t("common.back"), onPress: onBack }} />

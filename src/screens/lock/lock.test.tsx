@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
-import { Image } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Image } from "react-native";
 
 import { buildDocument } from "../../../test/builders";
 import type { FakeServices } from "../../../test/fakes/createFakeServices";
 import {
+  advanceTimers,
   launchApp,
   openTab,
   pressButton,
@@ -120,6 +121,25 @@ describe("cover", () => {
     await pressButton("Back");
 
     expect(screen.getByRole("heading", { name: "Leave without saving?" })).toBeOnTheScreen();
+  });
+
+  test("relocking is announced to a screen reader", async () => {
+    const services = await openUnlockedEditor();
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
+
+    expect(announce).toHaveBeenLastCalledWith("Your documents are locked");
+  });
+
+  test("VoiceOver's escape gesture leaves a covered editor", async () => {
+    const services = await openUnlockedEditor();
+    await runDeviceEvent(() => leaveAppFor(services, 2 * MINUTE_MS));
+
+    fireEvent(screen.getByLabelText("Your documents are locked"), "accessibilityEscape");
+    await advanceTimers();
+
+    expect(screen.queryByLabelText("Note", { includeHiddenElements: true })).toBeNull();
   });
 
   test("relocking covers a sheet that the editor has open", async () => {
