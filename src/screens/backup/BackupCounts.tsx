@@ -20,29 +20,29 @@ export function BackupCounts({ contents, omittedPhotoCount = 0 }: BackupCountsPr
   return (
     <Card style={styles.card}>
       <View style={styles.column}>
-        <Count
+        <CountLine
           icon="checkmark-circle-outline"
           text={t("backup.counts.tasks", { count: contents.tasks.length })}
         />
-        <Count icon="basket-outline" text={t("backup.counts.lists", { count: contents.lists.length })} />
-        <Count icon="list-outline" text={t("backup.counts.items", { count: contents.items.length })} />
+        <CountLine icon="basket-outline" text={t("backup.counts.lists", { count: contents.lists.length })} />
+        <CountLine icon="list-outline" text={t("backup.counts.items", { count: contents.items.length })} />
       </View>
       <View style={styles.column}>
-        <Count
+        <CountLine
           icon="receipt-outline"
           text={t("backup.counts.receipts", { count: contents.receipts.length })}
         />
-        <Count
+        <CountLine
           icon="id-card-outline"
           text={t("backup.counts.documents", { count: contents.documents.length })}
         />
-        <Count icon="image-outline" text={t("backup.counts.photos", { count: photoCount })} />
+        <CountLine icon="image-outline" text={t("backup.counts.photos", { count: photoCount })} />
       </View>
     </Card>
   );
 }
 
-function Count({ icon, text }: { icon: IconName; text: string }): ReactNode {
+function CountLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View style={styles.count}>
       <Icon name={icon} size={20} color="accent" />

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/controls/Button";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
+import { Card } from "../../components/layout/Card";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
@@ -15,7 +16,7 @@ export interface ProgressHandle {
 
 interface ProgressSheetProps {
   title: string;
-  /** Without it the step cannot be interrupted, and the sheet shows a spinner in place of the bar. */
+  /** Without it the step cannot be interrupted, and the sheet has no progress bar. */
   onCancel?: () => void;
   ref?: Ref<ProgressHandle>;
 }
@@ -34,19 +35,20 @@ export function ProgressSheet({ title, onCancel, ref }: ProgressSheetProps): Rea
   return (
     // Only the button cancels: a stray tap beside the sheet must not throw minutes of work away.
     <Sheet title={title} hasCloseButton={false} onRequestClose={() => undefined}>
-      <View style={styles.status}>
-        <AppText color="textMuted">{t("backup.keepOpen")}</AppText>
-        {onCancel ? (
-          <ProgressBar fraction={percentage / 100} accessibleName={title} />
-        ) : (
-          <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
-        )}
-      </View>
+      <Card style={styles.card}>
+        <View style={styles.status}>
+          <ActivityIndicator aria-hidden color={colors.primary} />
+          <AppText style={styles.message}>{t("backup.keepOpen")}</AppText>
+        </View>
+        {onCancel && <ProgressBar fraction={percentage / 100} accessibleName={title} />}
+      </Card>
       {onCancel && <Button variant="text" label={t("common.cancel")} onPress={onCancel} />}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { gap: SPACING.xl, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  card: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  status: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  message: { flex: 1 },
 });

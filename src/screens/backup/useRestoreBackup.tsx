@@ -35,12 +35,13 @@ export function useRestoreBackup(): () => void {
 
   async function confirmRestore(backup: StagedBackup, isBackedUp = false): Promise<boolean> {
     const { contents, missingPhotoCount } = backup;
-    const choices: Choice<"restore" | "backUp">[] = [
-      { value: "restore", label: t("backup.restore.confirm") },
-    ];
-    if (hasDataToLose && !isBackedUp) {
-      choices.push({ value: "backUp", label: t("backup.restore.backUpFirst"), variant: "tonal" });
-    }
+    const choices: Choice<"restore" | "backUp">[] =
+      hasDataToLose && !isBackedUp
+        ? [
+            { value: "restore", label: t("backup.restore.confirm"), variant: "destructive" },
+            { value: "backUp", label: t("backup.restore.backUpFirst"), variant: "tonal" },
+          ]
+        : [{ value: "restore", label: t("backup.restore.confirm") }];
     const answer = await askQuestion({
       title: t("backup.restore.question"),
       message: describeCreation(backup),
@@ -69,7 +70,7 @@ export function useRestoreBackup(): () => void {
       : answer === "restore";
   }
 
-  async function restore(): Promise<void> {
+  async function pickAndRestoreBackup(): Promise<void> {
     const backup = await runWithProgress(t("backup.restore.checking"), (options) =>
       dispatch(stageBackup(options)),
     );
@@ -80,5 +81,5 @@ export function useRestoreBackup(): () => void {
     }
   }
 
-  return useSingleRun(() => catchFailure(t("backup.restore.failed"), restore()));
+  return useSingleRun(() => catchFailure(t("backup.restore.failed"), pickAndRestoreBackup()));
 }

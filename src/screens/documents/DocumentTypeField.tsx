@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Chip, ChipGroup } from "../../components/controls/Chip";
 import { Card } from "../../components/layout/Card";
+import { Section } from "../../components/layout/SectionLabel";
 import { ChoiceRow } from "../../components/overlays/ChoiceSheet";
 import { DOCUMENT_TYPES, type DocumentType } from "../../domain/documents/document";
 import { useI18n } from "../../i18n/I18nContext";
@@ -39,10 +40,18 @@ export function DocumentTypeField({ value, onChange, isNewDocument }: DocumentTy
     );
   }
   return (
-    <ChipGroup radioGroupLabel={label}>
-      {options.map(({ value: type, ...text }) => (
-        <Chip key={type} {...text} role="radio" isSelected={type === value} onPress={() => onChange(type)} />
-      ))}
-    </ChipGroup>
+    <Section title={label}>
+      <ChipGroup radioGroupLabel={label}>
+        {options.map(({ value: type, ...text }) => (
+          <Chip
+            key={type}
+            {...text}
+            role="radio"
+            isSelected={type === value}
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
   );
 }

@@ -24,7 +24,7 @@ export function RecoveryScreen(): ReactNode {
   const failure = useAppSelector(selectLoadFailure);
   const makeBackup = useMakeBackup();
   const restoreBackup = useRestoreBackup();
-  const retry = useSingleRun(() => dispatch(retryLoadingData()));
+  const retryLoading = useSingleRun(() => dispatch(retryLoadingData()));
   if (!failure) {
     return null;
   }
@@ -46,7 +46,7 @@ export function RecoveryScreen(): ReactNode {
   };
 
   return (
-    <Screen footer={<Button label={t("common.tryAgain")} onPress={retry} />}>
+    <Screen footer={<Button label={t("common.tryAgain")} onPress={retryLoading} />}>
       <EmptyState
         illustration="archive"
         title={t(`recovery.failures.${failure}.title`)}
@@ -56,7 +56,7 @@ export function RecoveryScreen(): ReactNode {
         <Row icon="download-outline" label={t("recovery.export")} onPress={() => void makeBackup()} />
         <Row icon="refresh-outline" label={t("backup.restore.action")} onPress={restoreBackup} />
         {failure === "missingIndex" && (
-          <Row icon="sparkles-outline" label={t("recovery.startAgain.action")} onPress={askToStartAgain} />
+          <Row icon="trash-outline" label={t("recovery.startAgain.action")} onPress={askToStartAgain} />
         )}
       </RowCard>
     </Screen>
