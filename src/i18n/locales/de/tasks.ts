@@ -68,7 +68,7 @@ export const tasks: Translation<typeof english> = {
       other: "Diese %{count} Aufgaben diesmal auslassen?",
     },
     message:
-      "Wiederkehrende Aufgaben werden nicht auf ihren nächsten Termin verschoben, Medikamente gar nicht. Spätere Termine bleiben, wie sie sind.",
+      "Regelmäßige Medikamente werden nie verschoben, und auch keine Aufgabe, die bis dahin wieder fällig ist. Spätere Termine bleiben, wie sie sind.",
   },
   empty: {
     title: "Noch keine Aufgaben",

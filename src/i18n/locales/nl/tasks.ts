@@ -68,7 +68,7 @@ export const tasks: Translation<typeof english> = {
       other: "Deze %{count} taken een keer overslaan?",
     },
     message:
-      "Een terugkerende taak schuift niet door naar de volgende keer, en medicijnen schuiven nooit. Latere datums blijven gelijk.",
+      "Vaste medicijnen worden nooit verplaatst, en een taak die dan alweer aan de beurt is ook niet. Latere datums blijven gelijk.",
   },
   empty: {
     title: "Nog geen taken",

@@ -8,7 +8,7 @@ export const photos: Translation<typeof english> = {
   view: "Zobacz zdjęcie",
   replace: "Zmień",
   replaceTitle: "Zmień zdjęcie",
-  remove: "Usuń",
+  remove: "Usuń zdjęcie",
   adding: "Dodawanie zdjęcia…",
   missing: "Brakuje tego zdjęcia",
   missingMessage: "Nie ma go już w tym telefonie. Wróć, aby dodać nowe.",

@@ -78,7 +78,7 @@ export const tasks: Translation<typeof english> = {
       other: "Pominąć tym razem %{count} zadania?",
     },
     message:
-      "Zadania cyklicznego nie przenosi się na jego kolejny termin, a leków nie przenosi się wcale. Późniejsze terminy się nie zmienią.",
+      "Nie przenosi się leków przyjmowanych regularnie ani zadań, które do tego czasu wypadają ponownie. Późniejsze terminy się nie zmienią.",
   },
   empty: {
     title: "Nie ma jeszcze zadań",
