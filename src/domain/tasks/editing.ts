@@ -10,9 +10,10 @@ import {
   type Weekday,
 } from "../dates";
 import type { ZonedTime } from "../timeZones";
+import { advanceTask } from "./completion";
 import { getAnchorDay, getNextDueAtFrom } from "./repeat";
 import { getNextFullHour } from "./reschedule";
-import type { Task } from "./task";
+import type { Completion, Task } from "./task";
 
 export interface ScheduleInput {
   date: LocalDate;
@@ -73,6 +74,20 @@ export function applySchedule(task: Task, input: ScheduleInput): Task {
     status: "open",
     completedAt: undefined,
   };
+}
+
+/**
+ * Ends `task` when its `repeatUntil` includes `latestCompletion` but not the open occurrence. The result is the
+ * same as if `repeatUntil` had been set before that completion, so reopening and a later end date work as usual.
+ */
+export function applyEndDate(task: Task, latestCompletion: Completion): Task {
+  const { repeatUntil, dueAt } = task;
+  const lastDate = getDate(latestCompletion.dueAt);
+  if (!repeatUntil || repeatUntil < lastDate || repeatUntil >= getDate(dueAt)) {
+    return task;
+  }
+  const lastOccurrence = { ...task, dueAt: combineDateTime(lastDate, getTime(dueAt)), movedTo: undefined };
+  return advanceTask(lastOccurrence, undefined, latestCompletion.completedAt);
 }
 
 /** Returns the date of the first occurrence that the rule of `editedTask` adds after the end of a done `task`. */

@@ -29,13 +29,16 @@ export const selectNextTasks = createSelector([selectTaskGroups], getNextTasks);
 export const selectCompletedEntries = createSelector([selectTasks, selectCompletions], listCompletedEntries);
 export const selectLatestCompletions = createSelector([selectCompletions], indexLatestCompletions);
 
+export const selectLatestCompletion = (state: RootState, taskId: string): Completion | undefined =>
+  selectLatestCompletions(state).get(taskId);
+
 const selectDayStart = createSelector([selectToday, selectTimeZone], (today, timeZone) =>
   toZonedTime(toTimestamp(combineDateTime(today, "00:00"), timeZone), timeZone),
 );
 
 /** The result may be a new object on each call: compare it with `shallowEqual`. */
 export function selectCurrentDose(state: RootState, task: Task): Dose | undefined {
-  return findCurrentDose(task, selectLatestCompletions(state).get(task.id), selectDayStart(state));
+  return findCurrentDose(task, selectLatestCompletion(state, task.id), selectDayStart(state));
 }
 
 export const selectTodayEntries = createSelector(

@@ -1,34 +1,33 @@
 import type { ReactNode } from "react";
 
-import { Chip, ChipGroup } from "../../../components/controls/Chip";
-import { FieldError } from "../../../components/feedback/Hint";
+import { FieldError, Hint } from "../../../components/feedback/Hint";
 import { MoreOptions } from "../../../components/forms/MoreOptions";
 import { TextField } from "../../../components/forms/TextField";
 import { RowCard } from "../../../components/layout/Card";
-import { Section } from "../../../components/layout/SectionLabel";
 import { AmountField } from "../../../components/money/AmountField";
 import { ChoiceRow } from "../../../components/overlays/ChoiceSheet";
 import { DateRow } from "../../../components/pickers/DateSheet";
-import { getDate, getWeekday, type Weekday } from "../../../domain/dates";
+import { getDate, getWeekday } from "../../../domain/dates";
 import { canHaveCost, EARLY_REMINDER_MINUTES, type Task } from "../../../domain/tasks/task";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import type { Form } from "../../../hooks/useForm";
 import { useI18n } from "../../../i18n/I18nContext";
 import { selectToday } from "../../../store/core/selectors";
 import { useTheme } from "../../../theme/ThemeContext";
-import { formatWeekday, listWeekdays } from "../taskTexts";
 import type { TaskDraft } from "./taskDraft";
+import { WeekdayChips } from "./WeekdayChips";
 
-const WEEKDAY_ROW_MIN_WIDTH = 384;
 const EARLY_REMINDER_KEYS = { 60: "hour", 1440: "day", 4320: "threeDays", 10080: "week" } as const;
 
 interface AdvancedFieldsProps {
   form: Form<TaskDraft>;
   /** The task as saving would leave it. */
   task: Task;
+  /** True when the end date leaves no open occurrence. */
+  endsOnSave: boolean;
 }
 
-export function AdvancedFields({ form, task }: AdvancedFieldsProps): ReactNode {
+export function AdvancedFields({ form, task, endsOnSave }: AdvancedFieldsProps): ReactNode {
   const { t } = useI18n();
   const { isSimple } = useTheme();
   const today = useAppSelector(selectToday);
@@ -44,14 +43,19 @@ export function AdvancedFields({ form, task }: AdvancedFieldsProps): ReactNode {
       onClear={() => updateDraft({ until: undefined })}
     />
   );
-  const untilError = errors.until !== undefined && <FieldError message={errors.until} />;
+  const untilMessage = (
+    <>
+      {errors.until !== undefined && <FieldError message={errors.until} />}
+      {endsOnSave && <Hint icon="checkmark-circle-outline" text={t("taskEditor.endsOnSave")} />}
+    </>
+  );
   if (isSimple) {
     // An end date that was set in another mode must not block saving unseen.
     return (
       task.repeatUntil !== undefined && (
         <>
           <RowCard>{untilRow}</RowCard>
-          {untilError}
+          {untilMessage}
         </>
       )
     );
@@ -85,7 +89,12 @@ export function AdvancedFields({ form, task }: AdvancedFieldsProps): ReactNode {
           selectTextOnFocus
         />
       )}
-      {draft.repeat === "weekly" && <WeekdayChips form={form} task={task} />}
+      {draft.repeat === "weekly" && (
+        <WeekdayChips
+          value={task.repeatWeekdays ?? [getWeekday(getDate(task.dueAt))]}
+          onChange={(weekdays) => updateDraft({ weekdays })}
+        />
+      )}
       <RowCard>
         <ChoiceRow
           icon="notifications-outline"
@@ -102,37 +111,7 @@ export function AdvancedFields({ form, task }: AdvancedFieldsProps): ReactNode {
         />
         {draft.repeat !== "none" && untilRow}
       </RowCard>
-      {untilError}
+      {untilMessage}
     </MoreOptions>
-  );
-}
-
-function WeekdayChips({ form, task }: AdvancedFieldsProps): ReactNode {
-  const i18n = useI18n();
-  const { textScale, contentWidth } = useTheme();
-  const selectedWeekdays = task.repeatWeekdays ?? [getWeekday(getDate(task.dueAt))];
-  const toggleWeekday = (weekday: Weekday): void =>
-    form.updateDraft({
-      weekdays: selectedWeekdays.includes(weekday)
-        ? selectedWeekdays.filter((other) => other !== weekday)
-        : [...selectedWeekdays, weekday],
-    });
-
-  return (
-    <Section title={i18n.t("taskEditor.weekdays")}>
-      <ChipGroup>
-        {listWeekdays(i18n).map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            isCompact={contentWidth / textScale >= WEEKDAY_ROW_MIN_WIDTH}
-            label={formatWeekday(i18n, weekday, "shortWeekday")}
-            accessibleName={formatWeekday(i18n, weekday, "weekday")}
-            isSelected={selectedWeekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </ChipGroup>
-    </Section>
   );
 }

@@ -4,7 +4,7 @@ import { RowCard } from "../../../components/layout/Card";
 import { Row, SwitchRow } from "../../../components/lists/Row";
 import { useOverlay } from "../../../components/overlays/OverlayHost";
 import { TimeSheet } from "../../../components/pickers/TimeSheet";
-import { combineDateTime, getDate, type LocalTime } from "../../../domain/dates";
+import { combineDateTime, getDate, getTime, type LocalTime } from "../../../domain/dates";
 import type { Task } from "../../../domain/tasks/task";
 import type { Form } from "../../../hooks/useForm";
 import { useI18n } from "../../../i18n/I18nContext";
@@ -23,8 +23,9 @@ export function MedicineFields({ form, task, isNew }: MedicineFieldsProps): Reac
   const { t, formatTime } = useI18n();
   const showOverlay = useOverlay();
   const { draft, updateDraft } = form;
+  const firstTime = getTime(task.dueAt);
   const canHaveExtraTimes = isNew && !draft.allDay;
-  const extraTimes = canHaveExtraTimes ? draft.extraTimes.filter((time) => time !== draft.time) : [];
+  const extraTimes = canHaveExtraTimes ? draft.extraTimes.filter((time) => time !== firstTime) : [];
 
   const addTime = (time: LocalTime): void =>
     updateDraft({
@@ -53,7 +54,7 @@ export function MedicineFields({ form, task, isNew }: MedicineFieldsProps): Reac
               showOverlay(
                 <TimeSheet
                   label={t("taskEditor.addTime")}
-                  value={extraTimes.at(-1) ?? draft.time}
+                  value={extraTimes.at(-1) ?? firstTime}
                   onChange={addTime}
                 />,
               )

@@ -10,7 +10,7 @@ import { useDiscardDialog } from "../../../hooks/useDiscardDialog";
 import { useI18n } from "../../../i18n/I18nContext";
 import { selectToday } from "../../../store/core/selectors";
 import { completeTask, reopenTask } from "../../../store/tasks/completionThunks";
-import { selectLatestCompletions } from "../../../store/tasks/selectors";
+import { selectLatestCompletion } from "../../../store/tasks/selectors";
 import { SPACING } from "../../../theme/tokens";
 import { useFrozenList } from "../useFrozenList";
 import { usePostponeActions, type TaskAction } from "../usePostponeActions";
@@ -28,7 +28,7 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
   const { t } = useI18n();
   const askToDiscard = useDiscardDialog();
   const today = useAppSelector(selectToday);
-  const latestCompletion = useAppSelector((state) => selectLatestCompletions(state).get(task.id));
+  const latestCompletion = useAppSelector((state) => selectLatestCompletion(state, task.id));
   const doseDetail = useDoseDetail(task);
   // The second press of a double tap must meet the same occurrence as the first.
   const { shownValue: shownTask, markToggled } = useFrozenList(task);

@@ -10,7 +10,7 @@ import { SwitchRow } from "../../../components/lists/Row";
 import { ChoiceRow } from "../../../components/overlays/ChoiceSheet";
 import { DateRow } from "../../../components/pickers/DateSheet";
 import { TimeRow } from "../../../components/pickers/TimeSheet";
-import { addDays, getDate, type LocalDate } from "../../../domain/dates";
+import { addDays, getDate, getTime, type LocalDate } from "../../../domain/dates";
 import { REPEATS, type Task } from "../../../domain/tasks/task";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import type { Form } from "../../../hooks/useForm";
@@ -38,7 +38,7 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
   const { draft, updateDraft } = form;
   const date = getDate(task.dueAt);
   const ruleText = describeRepeatRule(i18n, task, today);
-  const repeatsTakenDose = task.status === "open" && dose !== undefined && getDate(dose.dueAt) >= date;
+  const isDoseAlreadyTaken = task.status === "open" && dose !== undefined && getDate(dose.dueAt) >= date;
 
   // A single weekday follows the date, while several decide it.
   const selectDate = (newDate: LocalDate): void =>
@@ -73,7 +73,11 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
           />
         )}
         {!draft.allDay && (
-          <TimeRow label={t("common.time")} value={draft.time} onChange={(time) => updateDraft({ time })} />
+          <TimeRow
+            label={t("common.time")}
+            value={getTime(task.dueAt)}
+            onChange={(time) => updateDraft({ time })}
+          />
         )}
         <ChoiceRow
           icon="repeat-outline"
@@ -85,7 +89,7 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
           }
         />
       </RowCard>
-      {repeatsTakenDose && (
+      {isDoseAlreadyTaken && (
         <Banner tone="warning" icon="alert-circle-outline" message={t("taskEditor.doseAlreadyTaken")} />
       )}
       {ruleText && <Hint icon="repeat-outline" text={ruleText} />}

@@ -4,6 +4,7 @@ import { buildTask } from "../../../../test/builders";
 import { listPendingTimes } from "../../../../test/notifications";
 import {
   advanceTimers,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -13,7 +14,7 @@ import {
   typeText,
 } from "../../../../test/renderApp";
 import { pickDate, pickOption, pickTime } from "../../../../test/steps/pickers";
-import { openTask, startFirstTask } from "../../../../test/steps/tasks";
+import { openTask, startFirstTask, toggleTask } from "../../../../test/steps/tasks";
 import { readStoredData } from "../../../../test/storedData";
 
 test("an edited time saved twice leaves one task and one notification after a restart", async () => {
@@ -132,4 +133,41 @@ test("saving does not take back a Done from a notification that arrived while ed
   expect((await readStoredData(services)).tasks).toMatchObject([
     { dueAt: "2027-01-14T12:05", notes: "Slowly" },
   ]);
+});
+
+test("undoing Move to today while the editor is open brings back the task's own time", async () => {
+  const services = await renderApp({
+    data: { tasks: [buildTask({ title: "Call", dueAt: "2027-01-12T08:00" })] },
+  });
+  await openTab("Tasks");
+  await pressButton("Move to today");
+  await openTask("Call");
+
+  await pressButton("Undo");
+  expect(screen.getByRole("button", { name: "Time, 08:00" })).toBeOnTheScreen();
+  await pressButton("Save task");
+
+  expect((await readStoredData(services)).tasks).toMatchObject([{ dueAt: "2027-01-12T08:00" }]);
+});
+
+test("an end date of today, set after today's dose was taken, ends the task", async () => {
+  const task = buildTask({
+    title: "Tablet",
+    category: "medicine",
+    repeat: "daily",
+    dueAt: "2027-01-13T08:00",
+  });
+  const services = await renderApp({ data: { tasks: [task] } });
+  await toggleTask("Tablet");
+  await openTask("Tablet");
+  await pressButton("More options");
+
+  await pickDate(/^End date,/, "2027-01-13");
+  expect(screen.getByText(/saving ends the task/)).toBeOnTheScreen();
+  await pressButton("Save task");
+
+  expect((await readStoredData(services)).tasks).toMatchObject([
+    { status: "done", repeatUntil: "2027-01-13" },
+  ]);
+  expect(listPendingTimes(services)).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { useServices } from "../../../services/ServicesContext";
 import { readClock } from "../../../store/core/deviceState";
 import { selectSettings } from "../../../store/core/selectors";
 import { saveTask } from "../../../store/tasks/saveTask";
+import { selectLatestCompletion } from "../../../store/tasks/selectors";
 import { useTheme } from "../../../theme/ThemeContext";
 import type { StackScreenProps } from "../../../types/routes";
 import { EditorScreen } from "../../shared/EditorScreen";
@@ -39,14 +40,15 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
   );
   // A notification can complete or snooze the task while it is being edited.
   const task = storedTask ?? initialTask;
+  const latestCompletion = useAppSelector((state) => selectLatestCompletion(state, task.id));
   const isNew = initialTask.id !== taskId;
 
   const form = useForm({
     createDraft: () => createTaskDraft(task, settings),
-    parseDraft: (draft) => parseTaskDraft(task, draft, i18n),
+    parseDraft: (draft) => parseTaskDraft({ task, latestCompletion }, draft, i18n),
     save: (submission) => dispatch(saveTask(submission.task, submission.extraTimes)),
   });
-  const editedTask = applyDraft(task, form.draft, i18n);
+  const editedTask = applyDraft({ task, latestCompletion }, form.draft, i18n);
   const isMedicine = form.draft.category === "medicine";
 
   return (
@@ -76,7 +78,11 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
           {(!isSimple || task.notes !== undefined) && (
             <TextField label={t("taskEditor.notes")} {...form.bindTextField("notes")} multiline />
           )}
-          <AdvancedFields form={form} task={editedTask} />
+          <AdvancedFields
+            form={form}
+            task={editedTask}
+            endsOnSave={task.status === "open" && editedTask.status === "done"}
+          />
           {isMedicine && <DoseHistory task={task} />}
         </>
       )}

@@ -2,11 +2,12 @@ import { getDate, getTime, type LocalDate, type LocalTime } from "../../../domai
 import { MAX_NOTE_LENGTH } from "../../../domain/fields";
 import { formatAmountInput, parseAmount } from "../../../domain/money/numberInput";
 import type { Settings } from "../../../domain/settings";
-import { applySchedule, type ScheduleInput } from "../../../domain/tasks/editing";
+import { applyEndDate, applySchedule, type ScheduleInput } from "../../../domain/tasks/editing";
 import {
   canHaveCost,
   MAX_REPEAT_INTERVAL,
   MAX_TASK_TITLE_LENGTH,
+  type Completion,
   type Task,
 } from "../../../domain/tasks/task";
 import { collapseWhitespace } from "../../../domain/text";
@@ -18,15 +19,22 @@ import { getNumberError } from "../../../i18n/numberMessages";
 export interface TaskDraft
   extends
     Pick<Task, "title" | "category" | "earlyReminderMinutes">,
-    Omit<ScheduleInput, "date" | "interval"> {
-  /** Undefined until the user picks one, so that saving cannot take back a Done from a notification. */
+    Omit<ScheduleInput, "date" | "time" | "interval"> {
+  /** `date` and `time` follow the task until the user picks them, because a Done or an Undo can change it meanwhile. */
   date?: LocalDate;
+  time?: LocalTime;
   extraTimes: readonly LocalTime[];
   interval: string;
   remindAgain: boolean;
   amount: string;
   currency: string;
   notes: string;
+}
+
+/** The stored state that a draft is applied to. */
+export interface TaskDraftBase {
+  task: Task;
+  latestCompletion?: Completion;
 }
 
 export interface TaskSubmission {
@@ -38,7 +46,7 @@ export function createTaskDraft(task: Task, settings: Settings): TaskDraft {
   return {
     title: task.title,
     category: task.category,
-    time: task.allDay ? settings.defaultReminderTime : getTime(task.dueAt),
+    time: task.allDay ? settings.defaultReminderTime : undefined,
     extraTimes: [],
     allDay: task.allDay,
     repeat: task.repeat,
@@ -54,16 +62,23 @@ export function createTaskDraft(task: Task, settings: Settings): TaskDraft {
 }
 
 /** Returns `task` as saving would leave it. A field that is not valid yet takes its default. */
-export function applyDraft(task: Task, draft: TaskDraft, { language }: I18n): Task {
+export function applyDraft(
+  { task, latestCompletion }: TaskDraftBase,
+  draft: TaskDraft,
+  { language }: I18n,
+): Task {
   const { category, currency } = draft;
   const amountMinor = canHaveCost(category) ? parseAmount(draft.amount, language, currency).value : undefined;
-  const schedule = {
+  const scheduledTask = applySchedule(task, {
     ...draft,
     date: draft.date ?? getDate(task.dueAt),
+    time: draft.time ?? getTime(task.dueAt),
     interval: parseInterval(draft.interval) ?? 1,
-  };
+  });
+  // A date that the user picks after the end date is a field error, and must not end the task.
+  const canEnd = latestCompletion && draft.date === undefined && draft.until !== task.repeatUntil;
   return {
-    ...applySchedule(task, schedule),
+    ...(canEnd ? applyEndDate(scheduledTask, latestCompletion) : scheduledTask),
     title: collapseWhitespace(draft.title),
     category,
     notes: draft.notes.trim() || undefined,
@@ -74,15 +89,15 @@ export function applyDraft(task: Task, draft: TaskDraft, { language }: I18n): Ta
 }
 
 export function parseTaskDraft(
-  task: Task,
+  base: TaskDraftBase,
   draft: TaskDraft,
   i18n: I18n,
 ): ParseResult<TaskDraft, TaskSubmission> {
   const { t, language } = i18n;
-  const editedTask = applyDraft(task, draft, i18n);
+  const editedTask = applyDraft(base, draft, i18n);
   const hasAmount = canHaveCost(draft.category) && draft.amount.trim() !== "";
   const isIntervalInvalid = draft.repeat !== "none" && parseInterval(draft.interval) === undefined;
-  const endsTooEarly =
+  const isEndDateInvalid =
     editedTask.repeatUntil !== undefined && editedTask.repeatUntil < getDate(editedTask.dueAt);
 
   const errors: FieldErrors<TaskDraft> = {
@@ -90,12 +105,12 @@ export function parseTaskDraft(
       maxLength: MAX_TASK_TITLE_LENGTH,
       requiredMessage: t("taskEditor.errors.title"),
     }),
-    notes: getTextError(t, draft.notes, { maxLength: MAX_NOTE_LENGTH, storedText: task.notes }),
+    notes: getTextError(t, draft.notes, { maxLength: MAX_NOTE_LENGTH, storedText: base.task.notes }),
     amount: hasAmount ? getNumberError(i18n, parseAmount(draft.amount, language, draft.currency)) : undefined,
     interval: isIntervalInvalid
       ? t("taskEditor.errors.interval", { maximum: MAX_REPEAT_INTERVAL })
       : undefined,
-    until: endsTooEarly ? t("taskEditor.errors.until") : undefined,
+    until: isEndDateInvalid ? t("taskEditor.errors.until") : undefined,
   };
   const extraTimes = draft.category === "medicine" && !draft.allDay ? draft.extraTimes : [];
   return hasErrors(errors) ? { errors } : { value: { task: editedTask, extraTimes } };
