@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { NEVER } from "./dates";
 import { documentSchema, type PersonalDocument } from "./documents/document";
 import { receiptSchema, type Receipt } from "./receipts/receipt";
 import { deletedRecordSchema, type DeletedRecord } from "./recentlyDeleted/deletedRecord";
@@ -60,8 +61,7 @@ export const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Recor
   receipts: { schema: receiptSchema, compare: (first, second) => compareText(second.date, first.date) },
   documents: {
     schema: documentSchema,
-    // "never" sorts after every date.
-    compare: (first, second) => compareText(first.expiresOn ?? "never", second.expiresOn ?? "never"),
+    compare: (first, second) => compareText(first.expiresOn ?? NEVER, second.expiresOn ?? NEVER),
   },
   deletedRecords: {
     schema: deletedRecordSchema,

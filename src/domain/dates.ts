@@ -15,6 +15,9 @@ export type Weekday = number;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const MONDAY: Weekday = 1;
+/** Sorts after every date. */
+export const NEVER = "never";
 
 export const localDateSchema = z.iso.date();
 export const localTimeSchema = z.iso.time({ precision: -1 });
@@ -87,6 +90,11 @@ export function getMonthLength(month: YearMonth): number {
   // Day 0 of the next month is the last day of this one.
   date.setUTCMonth(date.getUTCMonth() + 1, 0);
   return date.getUTCDate();
+}
+
+/** A year above 9999 is written with a sign, which also makes it sort before every other date. */
+export function isStorableDate(date: LocalDate): boolean {
+  return !date.startsWith("+");
 }
 
 /** Negative when `endDate` is before `startDate`. */

@@ -4,7 +4,9 @@ import type { AppData } from "../domain/appData";
 import {
   addDays,
   getDate,
+  isStorableDate,
   MINUTE_MS,
+  NEVER,
   type LocalDate,
   type LocalDateTime,
   type LocalTime,
@@ -24,8 +26,6 @@ const MAX_LEAD_DAYS = {
   documents: Math.max(...LEAD_DAYS),
   receipts: WARRANTY_REMINDER_DAYS,
 };
-/** Sorts after every date. */
-const NEVER = "never";
 
 const getHourContext = lruMemoize((hourIndex: number, timeZone: string, defaultReminderTime: LocalTime) =>
   createReminderContext(toZonedTime(hourIndex * HOUR_MS, timeZone), defaultReminderTime),
@@ -55,37 +55,38 @@ export function findNearestRecords(
   const cursors: Cursor<RecordReminder>[] = [];
   // Once `cursors` is full, a record must remind before `cutoff` to enter it.
   let cutoff: LocalDateTime = NEVER;
-  // A deadline on or after its collection's horizon is too distant for that.
-  const horizons = { tasks: NEVER, documents: NEVER, receipts: NEVER };
+  // A deadline on or after the limit of its collection cannot remind before `cutoff`.
+  const deadlineLimits = { tasks: NEVER, documents: NEVER, receipts: NEVER };
 
   const addRecord = (source: ReminderSource): void => {
     insertCursor(cursors, iterateRecordReminders(source, context));
     cursors.splice(maxCount);
     cutoff = cursors[maxCount - 1]?.head.localTime ?? NEVER;
     if (cutoff !== NEVER) {
-      horizons[source.collection] = addDays(getDate(cutoff), MAX_LEAD_DAYS[source.collection] + 1);
+      const limit = addDays(getDate(cutoff), MAX_LEAD_DAYS[source.collection] + 1);
+      deadlineLimits[source.collection] = isStorableDate(limit) ? limit : NEVER;
     }
   };
-  const isInRange = (deadline: LocalDate | undefined, horizon: LocalDate): boolean =>
-    deadline !== undefined && deadline >= yesterday && deadline < horizon;
+  const isInRange = (deadline: LocalDate | undefined, limit: LocalDate): boolean =>
+    deadline !== undefined && deadline >= yesterday && deadline < limit;
 
   for (const record of data.tasks) {
     if (record.status === "open") {
       const dueAt = getEffectiveDueAt(record);
       const isOverdueRepeat = record.repeat !== "none" && dueAt < yesterday;
-      const isCandidate = isOverdueRepeat || record.snoozedUntil || isInRange(dueAt, horizons.tasks);
+      const isCandidate = isOverdueRepeat || record.snoozedUntil || isInRange(dueAt, deadlineLimits.tasks);
       if (isCandidate && getEarliestTime(hourContext, record) < cutoff) {
         addRecord({ collection: "tasks", record });
       }
     }
   }
   for (const record of data.documents) {
-    if (isInRange(record.expiresOn, horizons.documents)) {
+    if (isInRange(record.expiresOn, deadlineLimits.documents)) {
       addRecord({ collection: "documents", record });
     }
   }
   for (const record of data.receipts) {
-    if (record.remindBeforeWarrantyEnds && isInRange(record.warrantyUntil, horizons.receipts)) {
+    if (record.remindBeforeWarrantyEnds && isInRange(record.warrantyUntil, deadlineLimits.receipts)) {
       addRecord({ collection: "receipts", record });
     }
   }

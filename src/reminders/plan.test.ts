@@ -230,6 +230,15 @@ describe("slots", () => {
     expect(notifications.at(-1).payload.title).toBe("Passport");
   });
 
+  test("a warranty that ends on 31 December 9999 does not hide the warranty of an older receipt", () => {
+    const receipts = [
+      buildReceipt({ date: "2027-01-12", warrantyUntil: "9999-12-31", remindBeforeWarrantyEnds: true }),
+      buildReceipt({ date: "2026-02-15", warrantyUntil: "2027-02-15", remindBeforeWarrantyEnds: true }),
+    ];
+
+    expect(getTimes(createPlan({ tasks: buildTaskSeries(60), receipts }))).toContain("2027-01-16T09:00");
+  });
+
   test("reminders that fit exactly need no request to open the app", () => {
     expect(createPlan({ tasks: buildTaskSeries(60) }).map(({ id }) => id)).not.toContain("open-app");
   });

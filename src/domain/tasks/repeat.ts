@@ -9,13 +9,14 @@ import {
   getTime,
   getWeekday,
   getWeekStart,
+  isStorableDate,
+  MONDAY,
   type LocalDate,
   type LocalDateTime,
   type LocalTime,
 } from "../dates";
 import { getEffectiveDueAt, type Task } from "./task";
 
-const MONDAY = 1;
 const MAX_PERIOD_DAYS = { none: 0, daily: 1, weekly: 7, monthly: 31, yearly: 366 };
 
 export type RepeatRule = Pick<
@@ -84,11 +85,6 @@ export function getLastDueAtBefore(rule: RepeatRule, date: LocalDate): LocalDate
     dueAt = getNextDueAt(rule, dueAt);
   }
   return lastDueAt;
-}
-
-// A year above 9999 is written with a sign, which also makes it sort before every other date.
-function isStorableDate(date: LocalDate): boolean {
-  return !date.startsWith("+");
 }
 
 function findRuleDate(rule: RepeatRule, startDate: LocalDate, minDate: LocalDate): LocalDate {

@@ -1,9 +1,8 @@
 import { getCalendars, getLocales } from "expo-localization";
 
-import type { Weekday } from "../../domain/dates";
+import { MONDAY, type Weekday } from "../../domain/dates";
 import type { Clock, DeviceLocale } from "../services";
 
-const MONDAY = 1;
 const SUNDAY = 7;
 
 export const deviceClock: Clock = {
