@@ -8,6 +8,7 @@ import type { Instant } from "../../domain/dates";
 import type { ZonedTime } from "../../domain/timeZones";
 import type { ExportFile } from "../../services/files";
 import type { Services } from "../../services/services";
+import { discardExportFile } from "../exportFiles";
 import { toBackupError, withFailureReason } from "./BackupError";
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./backupFormat";
 import { assertPhotoLimit, assertRecordLimits } from "./backupLimits";
@@ -67,11 +68,6 @@ export async function writeBackup(
     await discardExportFile(file);
     throw toBackupError(error, "writeFailed");
   }
-}
-
-/** Never rejects: the next start-up removes a file that cannot be removed now. */
-export async function discardExportFile(file: ExportFile): Promise<void> {
-  await file.discard().catch(() => undefined);
 }
 
 function getFileName({ local }: ZonedTime): string {

@@ -8,12 +8,8 @@ import {
 } from "../../persistence/backup/BackupError";
 import { BACKUP_MIME_TYPE } from "../../persistence/backup/backupFormat";
 import type { ProgressOptions } from "../../persistence/backup/progress";
-import {
-  discardExportFile,
-  writeBackup,
-  type BackupRequest,
-  type WrittenBackup,
-} from "../../persistence/backup/writeBackup";
+import { writeBackup, type BackupRequest, type WrittenBackup } from "../../persistence/backup/writeBackup";
+import { discardExportFile } from "../../persistence/exportFiles";
 import { createRecoveredDocuments } from "../../persistence/recovery/recoveredPhotos";
 import { salvageData } from "../../persistence/recovery/salvageData";
 import { readClock } from "../core/deviceState";
@@ -80,16 +76,16 @@ function salvageBackupSource({
 /** Resolves whether or not the user went on to save the file. */
 export function shareBackup({ file }: CreatedBackup): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services: { sharing } }) =>
-    dispatch(handOverFile("shareFailed", () => sharing.shareFile(file.uri, BACKUP_MIME_TYPE)));
+    dispatch(runFileExport("shareFailed", () => sharing.shareFile(file.uri, BACKUP_MIME_TYPE)));
 }
 
 /** Resolves to false when the user picks no directory. */
 export function saveBackupToDirectory({ file }: CreatedBackup): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, { services: { files } }) =>
-    dispatch(handOverFile("writeFailed", () => files.saveToDirectory(file, BACKUP_MIME_TYPE)));
+    dispatch(runFileExport("writeFailed", () => files.saveToDirectory(file, BACKUP_MIME_TYPE)));
 }
 
-function handOverFile<Result>(
+function runFileExport<Result>(
   reason: BackupFailureReason,
   openSystemUi: () => Promise<Result>,
 ): AppThunk<Promise<Result>> {

@@ -1,10 +1,12 @@
-import { buildDocument, buildTask } from "../../../test/builders";
+import { buildDocument, buildList, buildTask } from "../../../test/builders";
 import { flushPromises, startStore } from "../../../test/startStore";
 import { leaveAppFor } from "../../../test/steps/lifecycle";
 import { createInstall } from "../../../test/storedData";
 import { MINUTE_MS } from "../../domain/dates";
 import { updateSettings } from "../core/actions";
 import { deleteWithUndo } from "../core/thunks";
+import { exportReceipts } from "../receipts/thunks";
+import { shareList } from "../shopping/thunks";
 import { selectAreDocumentsLocked } from "./selectors";
 import { authenticateUser, runWithSystemUi, unlockDocuments } from "./thunks";
 
@@ -96,6 +98,18 @@ test.each([
   services.lifecycle.emit("active");
 
   expect(isLocked()).toBe(expected);
+});
+
+test.each([
+  ["a list", "shareText", shareList(buildList())],
+  ["receipts", "shareFile", exportReceipts([], "shareSheet")],
+])("10 minutes in the share sheet of %s do not relock", async (_name, method, thunk) => {
+  const { services, store, isLocked } = await startUnlocked();
+  jest.spyOn(services.sharing, method).mockImplementation(async () => leaveAppFor(services, 10 * MINUTE_MS));
+
+  await store.dispatch(thunk);
+
+  expect(isLocked()).toBe(false);
 });
 
 test.each([

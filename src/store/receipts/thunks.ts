@@ -1,8 +1,9 @@
 import type { Receipt } from "../../domain/receipts/receipt";
+import { writeExportFile } from "../../persistence/exportFiles";
 import { createReceiptsCsv } from "../../persistence/receipts/receiptsCsv";
-import type { ExportFile } from "../../services/files";
 import { showNotice } from "../core/noticeState";
 import { selectI18n, selectToday } from "../core/selectors";
+import { runWithSystemUi } from "../lock/thunks";
 import type { AppThunk } from "../storeTypes";
 
 const CSV_MIME_TYPE = "text/csv";
@@ -15,20 +16,16 @@ export function exportReceipts(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { files, sharing } }) => {
     const i18n = selectI18n(getState());
-    let file: ExportFile | undefined;
     try {
-      file = await files.createExportFile(`nidelo-receipts-${selectToday(getState())}.csv`);
-      await file.write(createReceiptsCsv(receipts, i18n));
-      await file.close();
+      const fileName = `nidelo-receipts-${selectToday(getState())}.csv`;
+      const file = await writeExportFile(files, fileName, createReceiptsCsv(receipts, i18n));
       if (destination === "shareSheet") {
-        await sharing.shareFile(file.uri, CSV_MIME_TYPE);
-      } else if (await files.saveToDirectory(file, CSV_MIME_TYPE)) {
+        await dispatch(runWithSystemUi(() => sharing.shareFile(file.uri, CSV_MIME_TYPE)));
+      } else if (await dispatch(runWithSystemUi(() => files.saveToDirectory(file, CSV_MIME_TYPE)))) {
         dispatch(showNotice({ message: i18n.t("receipts.export.saved") }));
       }
     } catch {
       dispatch(showNotice({ message: i18n.t("receipts.export.failed"), isError: true }));
-      // The next start removes a file that cannot be discarded now.
-      await file?.discard().catch(() => undefined);
     }
   };
 }

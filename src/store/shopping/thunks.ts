@@ -5,6 +5,7 @@ import { readClock } from "../core/deviceState";
 import { showNotice } from "../core/noticeState";
 import { selectI18n } from "../core/selectors";
 import { commitAction, commitWithUndo } from "../core/thunks";
+import { runWithSystemUi } from "../lock/thunks";
 import type { AppThunk } from "../storeTypes";
 import { addItems, addList, editItem } from "./actions";
 import { selectListItems } from "./selectors";
@@ -45,8 +46,9 @@ export function shareList(list: ShoppingList): AppThunk<Promise<void>> {
     const items = selectListItems(getState(), list.id);
     // The order of the screen: what is still needed comes first.
     const orderedItems = [...items.filter((item) => !item.checked), ...items.filter((item) => item.checked)];
+    const text = formatSharedText(list.name, orderedItems, formatQuantity);
     try {
-      await services.sharing.shareText(formatSharedText(list.name, orderedItems, formatQuantity));
+      await dispatch(runWithSystemUi(() => services.sharing.shareText(text)));
     } catch {
       dispatch(showNotice({ message: t("shopping.shareFailed"), isError: true }));
     }
