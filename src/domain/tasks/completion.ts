@@ -1,6 +1,7 @@
 import { findRecord, putRecords, removeRecords, type AppData } from "../appData";
 import { combineDateTime, getDate, getTime, type Instant, type LocalDateTime } from "../dates";
 import type { ZonedTime } from "../timeZones";
+import { isEarlierAllDayDose } from "./doses";
 import { getAnchorDay, getNextDueAt, getNextDueAtFrom } from "./repeat";
 import type { Task } from "./task";
 
@@ -30,11 +31,9 @@ export function getDueAtAfterCompletion(
   dueAt: LocalDateTime,
   now: LocalDateTime,
 ): LocalDateTime | undefined {
-  // Taking an earlier all-day dose must leave today's open, as it does for a timed dose that is not yet due.
-  if (task.category === "medicine" && task.allDay && dueAt < getDate(now)) {
-    return getNextDueAtFrom(task, getDate(now));
-  }
-  return getNextDueAt(task, dueAt > now ? dueAt : now);
+  return isEarlierAllDayDose(task, dueAt, getDate(now))
+    ? getNextDueAtFrom(task, getDate(now))
+    : getNextDueAt(task, dueAt > now ? dueAt : now);
 }
 
 /** Opens the occurrence `nextDueAt`, or ends the task when it is undefined. */

@@ -1,5 +1,12 @@
-import { combineDateTime, getDate, type LocalTime, type Instant, type LocalDateTime } from "../dates";
-import { getLastDueAtBefore, getNextDueAtFrom } from "./repeat";
+import {
+  combineDateTime,
+  getDate,
+  type Instant,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from "../dates";
+import { getLastDueAtBefore, getNextDueAt, getNextDueAtFrom } from "./repeat";
 import { getEffectiveDueAt, type Completion, type Task } from "./task";
 
 /** Which dose a press of Done stands for. The user must confirm every kind but "certain". */
@@ -29,6 +36,19 @@ export function resolveDose(
   return (task.allDay ? combineDateTime(today, allDayTime) : nextDueAt) <= now
     ? { kind: "certain", dueAt: nextDueAt }
     : { kind: "earlierOrToday", earlierDueAt, todayDueAt: nextDueAt };
+}
+
+/** Taking such a dose leaves today's open, as it does for a timed dose that is not yet due. */
+export function isEarlierAllDayDose(task: Task, dueAt: LocalDateTime, today: LocalDate): boolean {
+  return task.category === "medicine" && task.allDay && getDate(dueAt) < today;
+}
+
+/** Returns a copy of the new `task` that is due at `time`, for a medicine with several doses a day. */
+export function createExtraDoseTask(task: Task, id: string, time: LocalTime, now: LocalDateTime): Task {
+  const copy = { ...task, id, notificationId: id, dueAt: combineDateTime(getDate(task.dueAt), time) };
+  // A dose from before the task existed may have been taken, so it must not show as overdue.
+  const upcomingDueAt = copy.dueAt < now ? getNextDueAt(copy, now) : undefined;
+  return { ...copy, dueAt: upcomingDueAt ?? copy.dueAt };
 }
 
 export type Dose = Pick<Completion, "dueAt" | "completedAt">;

@@ -8,8 +8,8 @@ import { createI18n } from "../../i18n/createI18n";
 import type { RootState } from "../rootReducer";
 
 export const selectSettings = (state: RootState): Settings => state.data.settings;
-export const selectMode = (state: RootState): Mode => state.data.settings.mode;
-export const selectDefaultCurrency = (state: RootState): string => state.data.settings.currency;
+export const selectMode = (state: RootState): Mode => selectSettings(state).mode;
+export const selectDefaultCurrency = (state: RootState): string => selectSettings(state).currency;
 export const selectNow = (state: RootState): ZonedTime => state.device.now;
 export const selectTimeZone = (state: RootState): string => state.device.now.timeZone;
 export const selectToday = (state: RootState): LocalDate => getDate(state.device.now.local);
@@ -19,6 +19,6 @@ export const selectCommittedData = ({ storage }: RootState): AppData | undefined
   storage.status === "ready" ? storage.committedData : undefined;
 
 export const selectI18n = createSelector(
-  [(state: RootState) => state.data.settings.language, (state: RootState) => state.device.locale],
+  [(state: RootState) => selectSettings(state).language, (state: RootState) => state.device.locale],
   createI18n,
 );

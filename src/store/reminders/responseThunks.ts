@@ -1,4 +1,3 @@
-import { findRecord } from "../../domain/appData";
 import { parseNotificationData } from "../../reminders/notificationData";
 import { isSnoozedSince, parseNotificationId } from "../../reminders/notificationIds";
 import { readClock } from "../core/deviceState";
@@ -6,6 +5,7 @@ import type { RootState } from "../rootReducer";
 import type { AppThunk } from "../storeTypes";
 import { completeTask } from "../tasks/completionThunks";
 import { snoozeTask } from "../tasks/rescheduleThunks";
+import { selectTask } from "../tasks/selectors";
 import {
   clearResponses,
   queueResponse,
@@ -54,8 +54,8 @@ function handleResponse(response: TaskResponse): AppThunk<Promise<void>> {
   };
 }
 
-function isRepeatedSnooze({ data }: RootState, { notificationId, occurrence }: TaskResponse): boolean {
-  const task = findRecord(data, "tasks", occurrence.taskId);
+function isRepeatedSnooze(state: RootState, { notificationId, occurrence }: TaskResponse): boolean {
+  const task = selectTask(state, occurrence.taskId);
   const fireAt = parseNotificationId(notificationId)?.fireAt;
   return task !== undefined && fireAt !== undefined && isSnoozedSince(task, fireAt);
 }

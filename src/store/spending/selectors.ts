@@ -6,13 +6,13 @@ import { getReceiptsOfMonth } from "../../domain/receipts/receiptMonths";
 import { getBudgetStatus } from "../../domain/spending/budget";
 import { summarizeMonth } from "../../domain/spending/monthSummary";
 import { sumRecurringBills } from "../../domain/spending/recurringBills";
-import { selectDefaultCurrency, selectToday } from "../core/selectors";
+import { selectDefaultCurrency, selectSettings, selectToday } from "../core/selectors";
 import { selectReceipts } from "../receipts/selectors";
 import type { RootState } from "../rootReducer";
 import { selectTasks } from "../tasks/selectors";
 
 const selectMonthArgument = (_state: RootState, month: YearMonth): YearMonth => month;
-const selectBudget = (state: RootState): Money | undefined => state.data.settings.monthlyBudget;
+const selectBudget = (state: RootState): Money | undefined => selectSettings(state).monthlyBudget;
 
 export const selectCurrentMonth = (state: RootState): YearMonth => getYearMonth(selectToday(state));
 

@@ -1,4 +1,3 @@
-import { findRecord } from "../../domain/appData";
 import { getDate, type LocalDateTime } from "../../domain/dates";
 import { isModuleVisible } from "../../domain/modes";
 import { createBillReceipt } from "../../domain/tasks/billReceipt";
@@ -10,12 +9,13 @@ import {
 import { resolveDose } from "../../domain/tasks/doses";
 import type { ZonedTime } from "../../domain/timeZones";
 import { readClock } from "../core/deviceState";
-import { selectI18n, selectMode } from "../core/selectors";
+import { selectI18n, selectMode, selectSettings } from "../core/selectors";
 import { commitWithUndo } from "../core/thunks";
 import { saveReceipt } from "../receipts/actions";
 import type { AppThunk } from "../storeTypes";
 import { recordCompletion, recordReopen } from "./actions";
 import { askDoseQuestion, dismissDoseQuestion, type DoseQuestion } from "./doseQuestionState";
+import { selectTask } from "./selectors";
 
 /**
  * Done, from a row or a notification. It does nothing when the occurrence is no longer open, and asks first
@@ -31,7 +31,8 @@ export function completeTask(
     if (task?.category !== "medicine") {
       return dispatch(commitCompletion(occurrence, now));
     }
-    const dose = resolveDose(task, occurrence.dueAt, now.local, getState().data.settings.defaultReminderTime);
+    const { defaultReminderTime } = selectSettings(getState());
+    const dose = resolveDose(task, occurrence.dueAt, now.local, defaultReminderTime);
     if (dose.kind === "certain") {
       return dispatch(commitCompletion({ taskId: task.id, dueAt: dose.dueAt }, now));
     }
@@ -77,7 +78,7 @@ function commitCompletion(occurrence: OccurrenceReference, now: ZonedTime): AppT
 /** Reopens a done task, or with `completionId` the occurrence of a task's latest completion. */
 export function reopenTask(taskId: string, completionId?: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    const task = findRecord(getState().data, "tasks", taskId);
+    const task = selectTask(getState(), taskId);
     if (!task) {
       return false;
     }

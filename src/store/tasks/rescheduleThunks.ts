@@ -8,6 +8,7 @@ import { selectI18n } from "../core/selectors";
 import { commitWithUndo } from "../core/thunks";
 import type { AppThunk } from "../storeTypes";
 import { recordMove, recordSkip, recordSnooze } from "./actions";
+import { selectTasks } from "./selectors";
 
 /** Does nothing when the occurrence is no longer open. Resolves to whether the snooze was stored. */
 export function snoozeTask(
@@ -33,7 +34,7 @@ export function snoozeTask(
 export function skipTasks(tasks: readonly Task[]): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const dueAtById = new Map(tasks.map((task) => [task.id, task.dueAt]));
-    const openTasks = getState().data.tasks.filter((task) => dueAtById.get(task.id) === task.dueAt);
+    const openTasks = selectTasks(getState()).filter((task) => dueAtById.get(task.id) === task.dueAt);
     const [firstTask] = openTasks;
     if (!firstTask) {
       return false;

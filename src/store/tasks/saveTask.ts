@@ -1,5 +1,5 @@
-import { combineDateTime, getDate, getTime, type LocalTime } from "../../domain/dates";
-import { getNextDueAt } from "../../domain/tasks/repeat";
+import { getTime, type LocalTime } from "../../domain/dates";
+import { createExtraDoseTask } from "../../domain/tasks/doses";
 import type { Task } from "../../domain/tasks/task";
 import { readClock } from "../core/deviceState";
 import { commitAction } from "../core/thunks";
@@ -13,18 +13,7 @@ export function saveTask(task: Task, extraTimes: readonly LocalTime[] = []): App
     const savedTask = { ...task, updatedAt: now.instant };
     const copies = [...new Set(extraTimes)]
       .filter((time) => time !== getTime(task.dueAt))
-      .map((time) => {
-        const id = services.generateId();
-        const copy = {
-          ...savedTask,
-          id,
-          notificationId: id,
-          dueAt: combineDateTime(getDate(task.dueAt), time),
-        };
-        // A dose from before the task existed may have been taken, so it must not show as overdue.
-        const upcomingDueAt = copy.dueAt < now.local ? getNextDueAt(copy, now.local) : undefined;
-        return { ...copy, dueAt: upcomingDueAt ?? copy.dueAt };
-      });
+      .map((time) => createExtraDoseTask(savedTask, services.generateId(), time, now.local));
     return dispatch(commitAction(putTasks([savedTask, ...copies])));
   };
 }

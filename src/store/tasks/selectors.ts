@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import { findRecord } from "../../domain/appData";
 import { combineDateTime } from "../../domain/dates";
 import { findCurrentDose, type Dose } from "../../domain/tasks/doses";
 import { getNextTasks, groupOpenTasks } from "../../domain/tasks/grouping";
@@ -11,6 +12,8 @@ import { selectNow, selectTimeZone, selectToday } from "../core/selectors";
 import type { RootState } from "../rootReducer";
 
 export const selectTasks = (state: RootState): readonly Task[] => state.data.tasks;
+export const selectTask = (state: RootState, taskId: string): Task | undefined =>
+  findRecord(state.data, "tasks", taskId);
 export const selectHasTasks = (state: RootState): boolean => state.data.tasks.length > 0;
 export const selectCompletions = (state: RootState): readonly Completion[] => state.data.completions;
 

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 
 import { TextField } from "../../../components/forms/TextField";
-import { findRecord } from "../../../domain/appData";
 import { createBlankTask } from "../../../domain/tasks/editing";
 import { useAppDispatch, useAppSelector } from "../../../hooks/storeHooks";
 import { useForm } from "../../../hooks/useForm";
@@ -10,7 +9,7 @@ import { useServices } from "../../../services/ServicesContext";
 import { readClock } from "../../../store/core/deviceState";
 import { selectSettings } from "../../../store/core/selectors";
 import { saveTask } from "../../../store/tasks/saveTask";
-import { selectLatestCompletion } from "../../../store/tasks/selectors";
+import { selectLatestCompletion, selectTask } from "../../../store/tasks/selectors";
 import { useTheme } from "../../../theme/ThemeContext";
 import type { StackScreenProps } from "../../../types/routes";
 import { EditorScreen } from "../../shared/EditorScreen";
@@ -32,9 +31,7 @@ export function TaskEditorScreen({ route }: StackScreenProps<"TaskEditor">): Rea
   const services = useServices();
   const settings = useAppSelector(selectSettings);
   const taskId = route.params?.taskId;
-  const storedTask = useAppSelector((state) =>
-    taskId ? findRecord(state.data, "tasks", taskId) : undefined,
-  );
+  const storedTask = useAppSelector((state) => (taskId ? selectTask(state, taskId) : undefined));
   const [initialTask] = useState(
     () => storedTask ?? createBlankTask(services.generateId(), readClock(services.clock)),
   );
