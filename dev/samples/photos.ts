@@ -4,18 +4,17 @@ import { getPhotoPaths } from "../../src/domain/photoReferences";
 import type { Receipt } from "../../src/domain/receipts/receipt";
 import { createCanvasContext, writeCanvas } from "../services/photos";
 
-/** The share of the total that each printed line costs. */
-const LINE_SHARES = [0.3, 0.1, 0.25, 0.15, 0.2];
+const LINE_AMOUNT_FRACTIONS = [0.3, 0.1, 0.25, 0.15, 0.2];
 
 /** Returns a context with a slightly rotated sheet on a table, and its origin at the sheet's corner. */
-function drawSheet(width: number, height: number, colour: string, radius: number): CanvasRenderingContext2D {
+function drawSheet(width: number, height: number, color: string, radius: number): CanvasRenderingContext2D {
   const margin = 60;
   const context = createCanvasContext(width + 2 * margin, height + 2 * margin);
   context.fillStyle = "#b9a58a";
   context.fillRect(0, 0, context.canvas.width, context.canvas.height);
   context.translate(margin + 8, margin - 6);
   context.rotate(0.02);
-  context.fillStyle = colour;
+  context.fillStyle = color;
   context.roundRect(0, 0, width, height, radius);
   context.fill();
   context.fillStyle = "#33373f";
@@ -37,7 +36,9 @@ function drawReceipt({ shop, date, amountMinor, currency }: Receipt): HTMLCanvas
   context.font = "24px monospace";
   context.fillText(date, 240, 135);
   context.fillText("Thank you", 240, 620);
-  LINE_SHARES.forEach((share, index) => drawLine(`Item ${index + 1}`, amountMinor * share, 230 + index * 48));
+  LINE_AMOUNT_FRACTIONS.forEach((fraction, index) =>
+    drawLine(`Item ${index + 1}`, amountMinor * fraction, 230 + index * 48),
+  );
   context.fillRect(40, 170, 400, 2);
   context.fillRect(40, 465, 400, 2);
   context.font = "bold 32px monospace";

@@ -1,6 +1,13 @@
 import type { Collections } from "../../src/domain/collections";
-import { addDays, combineDateTime, getDate, getDayOfMonth } from "../../src/domain/dates";
-import type { Instant, LocalDateTime, LocalTime } from "../../src/domain/dates";
+import {
+  addDays,
+  combineDateTime,
+  getDate,
+  getDayOfMonth,
+  type Instant,
+  type LocalDateTime,
+  type LocalTime,
+} from "../../src/domain/dates";
 import type { Task } from "../../src/domain/tasks/task";
 import { toTimestamp, type ZonedTime } from "../../src/domain/timeZones";
 import { buildCompletion, buildTask } from "../../test/builders";

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { localTimeSchema } from "./dates";
-import { amountMinorSchema, currencySchema } from "./fields";
+import { currencySchema, moneySchema } from "./fields";
 
 export const LANGUAGES = ["en", "de", "fr", "es", "it", "nl", "pl"] as const;
 export const MODES = ["student", "everyday", "simple"] as const;
 export const TEXT_SCALES = [1, 1.3, 1.6] as const;
 export const THEMES = ["light", "dark", "system"] as const;
+const DEFAULT_REMINDER_TIME = "09:00";
 
 export const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
@@ -19,8 +20,8 @@ export const settingsSchema = z.object({
   confirmDelete: z.boolean(),
   emergencyName: z.string().optional(),
   emergencyPhone: z.string().optional(),
-  defaultReminderTime: localTimeSchema.default("09:00"),
-  monthlyBudget: z.object({ amountMinor: amountMinorSchema, currency: currencySchema }).optional(),
+  defaultReminderTime: localTimeSchema.default(DEFAULT_REMINDER_TIME),
+  monthlyBudget: moneySchema.optional(),
   lockDocuments: z.boolean().optional(),
 });
 
@@ -39,7 +40,7 @@ export function createDefaultSettings(languageCodes: readonly string[], currency
     theme: "system",
     colourTheme: 0,
     confirmDelete: false,
-    defaultReminderTime: "09:00",
+    defaultReminderTime: DEFAULT_REMINDER_TIME,
   };
 }
 

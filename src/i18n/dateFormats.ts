@@ -10,6 +10,7 @@ import {
 import type { Language } from "../domain/settings";
 import type { DeviceLocale } from "../services/services";
 import type { Translate } from "./createTranslate";
+import { replaceNarrowSpaces } from "./replaceNarrowSpaces";
 
 const DATE_STYLES = {
   weekday: { weekday: "long" },
@@ -50,8 +51,7 @@ export function createDateFormats(language: Language, deviceLocale: DeviceLocale
     const formatter =
       formatterByOptions.get(options) ?? new Intl.DateTimeFormat(localeTag, { ...options, timeZone: "UTC" });
     formatterByOptions.set(options, formatter);
-    // Figtree has no glyph for U+202F.
-    return formatter.format(timestamp).replaceAll("\u202f", "\u00a0");
+    return replaceNarrowSpaces(formatter.format(timestamp));
   };
 
   const uses24HourClock =

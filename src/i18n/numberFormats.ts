@@ -1,6 +1,7 @@
 import { getCurrencyDigits } from "../domain/money/currencies";
 import type { Money } from "../domain/money/money";
 import type { Language } from "../domain/settings";
+import { replaceNarrowSpaces } from "./replaceNarrowSpaces";
 
 export interface NumberFormats {
   /** With grouping and up to three decimals. */
@@ -17,8 +18,7 @@ export function createNumberFormats(language: Language): NumberFormats {
   const format = (value: number, key: string, options: Intl.NumberFormatOptions): string => {
     const formatter = formatterByKey.get(key) ?? new Intl.NumberFormat(language, options);
     formatterByKey.set(key, formatter);
-    // Figtree has no glyph for U+202F.
-    return formatter.format(value).replaceAll("\u202f", "\u00a0");
+    return replaceNarrowSpaces(formatter.format(value));
   };
 
   return {

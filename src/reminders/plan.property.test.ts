@@ -14,7 +14,7 @@ import { createReminderContext } from "./reminder";
 
 const i18n = createI18n("en", { languageCodes: ["en"], firstWeekday: 1 });
 
-const makeOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const createOptionalArbitrary = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
 
 function createScenarios(start, timeZone) {
   const timestamp = toTimestamp(start, timeZone);
@@ -27,17 +27,17 @@ function createScenarios(start, timeZone) {
     allDay: fc.boolean(),
     category: fc.constantFrom("medicine", "bill"),
     repeat: fc.oneof(fc.constant("none"), fc.constantFrom(...REPEATS)),
-    repeatUntil: makeOptional(createDateTimeArbitrary(40).map(getDate)),
+    repeatUntil: createOptionalArbitrary(createDateTimeArbitrary(40).map(getDate)),
     status: fc.constantFrom("open", "open", "done"),
-    earlyReminderMinutes: makeOptional(fc.constantFrom(...EARLY_REMINDER_MINUTES)),
+    earlyReminderMinutes: createOptionalArbitrary(fc.constantFrom(...EARLY_REMINDER_MINUTES)),
     remindAgain: fc.boolean(),
-    snoozedUntil: makeOptional(
+    snoozedUntil: createOptionalArbitrary(
       fc
         .integer({ min: -30, max: 15 })
         .map((minutes) => new Date(timestamp + minutes * MINUTE_MS).toISOString()),
     ),
   });
-  const dates = makeOptional(createDateTimeArbitrary(150).map(getDate));
+  const dates = createOptionalArbitrary(createDateTimeArbitrary(150).map(getDate));
   const documents = fc.record({
     expiresOn: dates,
     leadDays: fc.constantFrom(...LEAD_DAYS),

@@ -218,7 +218,7 @@ describe("medicine", () => {
 });
 
 describe("slots", () => {
-  test.each([60, 200])("a daily task cannot crowd a passport out of %d slots", (limit) => {
+  test.each([60, 200])("a passport keeps one of %d slots beside a daily task", (limit) => {
     const data = {
       tasks: [buildTask({ repeat: "daily" })],
       documents: [buildDocument({ expiresOn: "2035-06-01" })],

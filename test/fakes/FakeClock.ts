@@ -2,7 +2,7 @@ import type { LocalDateTime } from "../../src/domain/dates";
 import { toTimestamp } from "../../src/domain/timeZones";
 import type { Clock } from "../../src/services/services";
 
-/** Stands still until a test moves it. */
+/** The time changes only when a test sets it. */
 export class FakeClock implements Clock {
   private timestamp: number;
   private timeZone: string;
@@ -28,7 +28,7 @@ export class FakeClock implements Clock {
     this.timestamp += durationMs;
   }
 
-  /** Keeps the instant, so the wall clock moves, as it does on a journey. */
+  /** Keeps the instant, so the wall-clock time changes. */
   setTimeZone(timeZone: string): void {
     this.timeZone = timeZone;
   }

@@ -16,7 +16,7 @@ export class FakeFiles implements Files {
   openPickedFileCount = 0;
   /** The copies that `saveToDirectory` made. */
   readonly savedFiles: SavedFile[] = [];
-  private readonly queuedFiles: { bytes: Buffer; sizeBytes: number }[] = [];
+  private readonly queuedFiles: Buffer[] = [];
   private readonly queuedDirectoryResults: boolean[] = [];
   private readonly openExportUris = new Set<string>();
 
@@ -68,15 +68,14 @@ export class FakeFiles implements Files {
   /** With nothing queued, the user cancels. */
   pickFile(): Promise<PickedFile | undefined> {
     return this.faults.runOperation(() => {
-      const file = this.queuedFiles.shift();
-      return file && this.openPickedFile(file.bytes, file.sizeBytes);
+      const bytes = this.queuedFiles.shift();
+      return bytes && this.openPickedFile(bytes);
     });
   }
 
-  /** The next pick returns this file. `sizeBytes` lets a test claim a size without building the contents. */
-  queueFile(contents: string | Uint8Array, sizeBytes?: number): void {
-    const bytes = Buffer.from(contents);
-    this.queuedFiles.push({ bytes, sizeBytes: sizeBytes ?? bytes.length });
+  /** The next pick returns this file. */
+  queueFile(contents: string | Uint8Array): void {
+    this.queuedFiles.push(Buffer.from(contents));
   }
 
   /** False makes the user cancel the next directory picker. */
@@ -125,12 +124,12 @@ export class FakeFiles implements Files {
     this.openExportUris.delete(uri);
   }
 
-  private openPickedFile(bytes: Buffer, sizeBytes: number): PickedFile {
+  private openPickedFile(bytes: Buffer): PickedFile {
     let offset = 0;
     let isOpen = true;
     this.openPickedFileCount += 1;
     return {
-      sizeBytes,
+      sizeBytes: bytes.length,
       readChunk: () =>
         this.faults.runOperation(() => {
           if (!isOpen) {

@@ -7,17 +7,17 @@ export class FakeScreenReader implements ScreenReader {
   private isEnabled = false;
   private readonly listeners = new Set<(isEnabled: boolean) => void>();
 
-  subscribe(listener: (isEnabled: boolean) => void) {
+  subscribe(listener: (isEnabled: boolean) => void): () => void {
     this.listeners.add(listener);
     listener(this.isEnabled);
-    return () => this.listeners.delete(listener);
+    return () => void this.listeners.delete(listener);
   }
 
-  moveFocus(view: HostInstance) {
+  moveFocus(view: HostInstance): void {
     this.focusedViews.push(view);
   }
 
-  setEnabled(isEnabled: boolean) {
+  setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
     this.listeners.forEach((listener) => listener(isEnabled));
   }

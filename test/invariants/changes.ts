@@ -89,18 +89,22 @@ export interface Change {
   run: Step;
 }
 
-const runThunk =
+const createThunkStep =
   (thunk): Step =>
   ({ store }) =>
     store.dispatch(thunk);
-const commit = (action: Action): Step => runThunk(commitAction(action));
-const remove = (collection: DeletionTarget["collection"], { id }): Step =>
-  runThunk(deleteWithUndo({ collection, ids: [id] }, "Deleted"));
+const createCommitStep = (action: Action): Step => createThunkStep(commitAction(action));
+const createDeleteStep = (collection: DeletionTarget["collection"], { id }): Step =>
+  createThunkStep(deleteWithUndo({ collection, ids: [id] }, "Deleted"));
 const getDeletionId = (store) => store.getState().data.deletedRecords[0].deletionId;
-const undo: Step = ({ store }) => store.dispatch(undoChanges(store.getState().notice.content.changes));
+const undoLastChange: Step = ({ store }) =>
+  store.dispatch(undoChanges(store.getState().notice.content.changes));
 
 /** Does what an editor does: imports a photo, saves the record with it, and releases its draft on closing. */
-export function saveWithPhoto(createAction: (photoPath: string) => Action, contents = "new photo"): Step {
+export function createPhotoSaveStep(
+  createAction: (photoPath: string) => Action,
+  contents = "new photo",
+): Step {
   return async ({ store, services }) => {
     const result = await store.dispatch(
       importPhoto(services.photoPicker.queuePhoto(encodePhoto(contents)).uri),
@@ -117,56 +121,65 @@ export function saveWithPhoto(createAction: (photoPath: string) => Action, conte
 
 /** Every kind of change to the stored data. A new one belongs here. */
 export const CHANGES: Record<string, Change> = {
-  "add several doses": { run: commit(putTasks(newTasks)) },
-  "edit a task": { run: commit(putTasks([{ ...bill, dueAt: "2027-01-20T18:00" }])) },
-  "complete a task": { run: runThunk(completeTask(getOccurrence(overdueTask))) },
-  "take a dose": { run: runThunk(completeTask(getOccurrence(medicine))) },
-  "undo a completion": { prepare: runThunk(completeTask(getOccurrence(medicine))), run: undo },
-  "reopen a completion": { run: runThunk(reopenTask(medicine.id, completion.id)) },
-  "snooze a task": { run: runThunk(snoozeTask(getOccurrence(medicine))) },
-  "skip an occurrence": { run: runThunk(skipTasks([bill])) },
-  "move a task to today": { run: runThunk(moveTasksToToday([overdueTask])) },
-  "move a task to tomorrow": { run: runThunk(moveTaskToTomorrow(overdueTask)) },
+  "add several doses": { run: createCommitStep(putTasks(newTasks)) },
+  "edit a task": { run: createCommitStep(putTasks([{ ...bill, dueAt: "2027-01-20T18:00" }])) },
+  "complete a task": { run: createThunkStep(completeTask(getOccurrence(overdueTask))) },
+  "take a dose": { run: createThunkStep(completeTask(getOccurrence(medicine))) },
+  "undo a completion": {
+    prepare: createThunkStep(completeTask(getOccurrence(medicine))),
+    run: undoLastChange,
+  },
+  "reopen a completion": { run: createThunkStep(reopenTask(medicine.id, completion.id)) },
+  "snooze a task": { run: createThunkStep(snoozeTask(getOccurrence(medicine))) },
+  "skip an occurrence": { run: createThunkStep(skipTasks([bill])) },
+  "move a task to today": { run: createThunkStep(moveTasksToToday([overdueTask])) },
+  "move a task to tomorrow": { run: createThunkStep(moveTaskToTomorrow(overdueTask)) },
   "add a paid bill to spending": {
-    prepare: runThunk(completeTask(getOccurrence(bill))),
+    prepare: createThunkStep(completeTask(getOccurrence(bill))),
     run: ({ store }) =>
       store.dispatch(commitWithUndo(store.getState().notice.content.followUp.action, { message: "Added" })),
   },
-  "delete a task with its completions": { run: remove("tasks", medicine) },
+  "delete a task with its completions": { run: createDeleteStep("tasks", medicine) },
 
-  "add a list": { run: runThunk(createList("Chemist")) },
-  "rename a list": { run: commit(renameList({ listId: list.id, name: "Market" })) },
+  "add a list": { run: createThunkStep(createList("Chemist")) },
+  "rename a list": { run: createCommitStep(renameList({ listId: list.id, name: "Market" })) },
   "add items": {
-    run: runThunk(
+    run: createThunkStep(
       saveNewItems(list.id, [
         { name: "Eggs", checked: false },
         { name: "Tea", checked: false },
       ]),
     ),
   },
-  "edit an item": { run: runThunk(saveItemEdit(item.id, { name: "Oat milk", quantity: 2, unit: "l" })) },
-  "check an item": { run: commit(toggleItem({ itemId: item.id })) },
-  "uncheck all items": { run: commit(uncheckAllItems({ listId: list.id })) },
-  "clear checked items": { run: remove("items", item) },
-  "delete a list with its items": { run: remove("lists", list) },
+  "edit an item": {
+    run: createThunkStep(saveItemEdit(item.id, { name: "Oat milk", quantity: 2, unit: "l" })),
+  },
+  "check an item": { run: createCommitStep(toggleItem({ itemId: item.id })) },
+  "uncheck all items": { run: createCommitStep(uncheckAllItems({ listId: list.id })) },
+  "clear checked items": { run: createDeleteStep("items", item) },
+  "delete a list with its items": { run: createDeleteStep("lists", list) },
 
   "add a receipt with a photo": {
-    run: saveWithPhoto((photoPath) => saveReceipt({ ...newReceipt, photoPath })),
+    run: createPhotoSaveStep((photoPath) => saveReceipt({ ...newReceipt, photoPath })),
   },
-  "replace a receipt's photo": { run: saveWithPhoto((photoPath) => saveReceipt({ ...receipt, photoPath })) },
-  "remove a receipt's photo": { run: commit(saveReceipt({ ...receipt, photoPath: undefined })) },
-  "delete a receipt": { run: remove("receipts", receipt) },
-  "undo a deletion": { prepare: remove("receipts", receipt), run: undo },
+  "replace a receipt's photo": {
+    run: createPhotoSaveStep((photoPath) => saveReceipt({ ...receipt, photoPath })),
+  },
+  "remove a receipt's photo": { run: createCommitStep(saveReceipt({ ...receipt, photoPath: undefined })) },
+  "delete a receipt": { run: createDeleteStep("receipts", receipt) },
+  "undo a deletion": { prepare: createDeleteStep("receipts", receipt), run: undoLastChange },
   "add a document with a photo of its back": {
-    run: saveWithPhoto((backPhotoPath) => saveDocument({ ...newDocument, backPhotoPath })),
+    run: createPhotoSaveStep((backPhotoPath) => saveDocument({ ...newDocument, backPhotoPath })),
   },
   "renew a document": {
-    run: saveWithPhoto((photoPath) => saveDocument({ ...passport, expiresOn: "2037-06-01", photoPath })),
+    run: createPhotoSaveStep((photoPath) =>
+      saveDocument({ ...passport, expiresOn: "2037-06-01", photoPath }),
+    ),
   },
-  "delete a document": { run: remove("documents", passport) },
+  "delete a document": { run: createDeleteStep("documents", passport) },
 
-  "bring back a deleted document": {
-    prepare: remove("documents", passport),
+  "restore a deleted document": {
+    prepare: createDeleteStep("documents", passport),
     run: ({ store }) =>
       store.dispatch(
         restoreDeletion({
@@ -176,27 +189,27 @@ export const CHANGES: Record<string, Change> = {
         }),
       ),
   },
-  "delete a document for good": {
-    prepare: remove("documents", passport),
+  "purge a deleted document": {
+    prepare: createDeleteStep("documents", passport),
     run: ({ store }) => store.dispatch(purgeDeletions({ deletionIds: [getDeletionId(store)] })),
   },
   "purge a deletion after 30 days": {
     async prepare(app) {
-      await remove("receipts", receipt)(app);
+      await createDeleteStep("receipts", receipt)(app);
       app.services.clock.setLocalTime("2027-02-20T12:00");
       app.services.notifier.deliverDue();
     },
     run: ({ services }) => services.lifecycle.emit("active"),
   },
 
-  "change the language": { run: commit(updateSettings({ language: "de" })) },
+  "change the language": { run: createCommitStep(updateSettings({ language: "de" })) },
   "set a budget": {
-    run: commit(updateSettings({ monthlyBudget: { amountMinor: 50_000, currency: "EUR" } })),
+    run: createCommitStep(updateSettings({ monthlyBudget: { amountMinor: 50_000, currency: "EUR" } })),
   },
-  "lock documents": { run: commit(updateSettings({ lockDocuments: true })) },
-  "dismiss the backup reminder": { run: runThunk(dismissBackupReminder()) },
+  "lock documents": { run: createCommitStep(updateSettings({ lockDocuments: true })) },
+  "dismiss the backup reminder": { run: createThunkStep(dismissBackupReminder()) },
   "confirm a backup": {
-    prepare: runThunk(createBackup()),
+    prepare: createThunkStep(createBackup()),
     run: ({ store }) => store.dispatch(confirmBackupSaved({ contents: store.getState().data })),
   },
   "restore a backup": {

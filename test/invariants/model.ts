@@ -5,7 +5,7 @@ import type { FakeServices } from "../fakes/createFakeServices";
 
 const DAY_MINUTES = 24 * 60;
 
-/** A record as its owner thinks of it. The model shares no rule with the app. */
+/** The user-visible state of a record. The model shares no rule with the app. */
 export interface ModelRecord {
   id: string;
   collection: "tasks" | "lists" | "receipts" | "documents";

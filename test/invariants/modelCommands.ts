@@ -13,7 +13,7 @@ import { putTasks } from "../../src/store/tasks/actions";
 import { encodePhoto, exportBackupText, restoreFile } from "../backupFiles";
 import { buildDocument, buildReceipt } from "../builders";
 import { restartStore } from "../startStore";
-import { saveWithPhoto } from "./changes";
+import { createPhotoSaveStep } from "./changes";
 import { expectNoStrayFiles } from "./invariants";
 import { getNow, pickEntry, updateRecord, type Command } from "./modelSteps";
 import { TASK_COMMANDS } from "./modelTaskCommands";
@@ -54,7 +54,7 @@ export const COMMANDS: Record<string, Command> = {
       name: receipt.shop,
       photo: encodePhoto(`${choice}`),
     });
-    return saveWithPhoto((photoPath) => saveReceipt({ ...receipt, photoPath }), `${choice}`)(app);
+    return createPhotoSaveStep((photoPath) => saveReceipt({ ...receipt, photoPath }), `${choice}`)(app);
   },
 
   addDocument(model, app, choice) {
@@ -68,10 +68,10 @@ export const COMMANDS: Record<string, Command> = {
       name: document.title,
       photo: encodePhoto(`${choice}`),
     });
-    return saveWithPhoto((photoPath) => saveDocument({ ...document, photoPath }), `${choice}`)(app);
+    return createPhotoSaveStep((photoPath) => saveDocument({ ...document, photoPath }), `${choice}`)(app);
   },
 
-  edit(model, app, choice) {
+  editRecord(model, app, choice) {
     const { id, collection } = pickEntry(model.records.values(), choice) ?? {};
     if (!id) {
       return undefined;
@@ -83,8 +83,11 @@ export const COMMANDS: Record<string, Command> = {
     const editByCollection = {
       tasks: ({ store }) => store.dispatch(commitAction(putTasks([{ ...record, title: name }]))),
       lists: ({ store }) => store.dispatch(commitAction(renameList({ listId: id, name }))),
-      receipts: saveWithPhoto((photoPath) => saveReceipt({ ...record, shop: name, photoPath }), name),
-      documents: saveWithPhoto((photoPath) => saveDocument({ ...record, title: name, photoPath }), name),
+      receipts: createPhotoSaveStep((photoPath) => saveReceipt({ ...record, shop: name, photoPath }), name),
+      documents: createPhotoSaveStep(
+        (photoPath) => saveDocument({ ...record, title: name, photoPath }),
+        name,
+      ),
     };
     return editByCollection[collection](app);
   },
@@ -98,7 +101,7 @@ export const COMMANDS: Record<string, Command> = {
     store.dispatch(updateSettings(model.settings));
   },
 
-  async delete(model, { store, services }, choice) {
+  async deleteRecord(model, { store, services }, choice) {
     const record = pickEntry(model.records.values(), choice);
     if (record) {
       const { id, collection, progress } = record;
@@ -115,7 +118,7 @@ export const COMMANDS: Record<string, Command> = {
     }
   },
 
-  undo(model, { store }) {
+  undoChange(model, { store }) {
     if (model.undo) {
       model.undo();
       model.undo = undefined;
@@ -123,15 +126,15 @@ export const COMMANDS: Record<string, Command> = {
     }
   },
 
-  bringBack: createDeletionCommand(
+  restoreDeletion: createDeletionCommand(
     (deletionId) =>
       restoreDeletion({ deletionId, fallbackListName: "List", restoredAt: "2027-01-13T11:00:00.000Z" }),
     true,
   ),
 
-  deleteForGood: createDeletionCommand((deletionId) => purgeDeletions({ deletionIds: [deletionId] }), false),
+  purgeDeletion: createDeletionCommand((deletionId) => purgeDeletions({ deletionIds: [deletionId] }), false),
 
-  passTime(model, { store, services }, choice) {
+  advanceClock(model, { store, services }, choice) {
     services.lifecycle.emit("background");
     services.clock.advanceBy(pickEntry([5 * MINUTE_MS, 200 * MINUTE_MS, DAY_MS, 16 * DAY_MS], choice));
     services.notifier.deliverDue();
@@ -145,13 +148,13 @@ export const COMMANDS: Record<string, Command> = {
     }
   },
 
-  async restart(model, app) {
+  async restartApp(model, app) {
     model.undo = undefined;
     Object.assign(app, await restartStore(app));
     expectNoStrayFiles(app);
   },
 
-  async backUp(model, { store, services }) {
+  async createBackup(model, { store, services }) {
     store.dispatch(setUnlocked());
     model.backup = {
       text: await exportBackupText(store, services),
@@ -160,7 +163,7 @@ export const COMMANDS: Record<string, Command> = {
     };
   },
 
-  async restore(model, { store, services }) {
+  async restoreBackup(model, { store, services }) {
     if (model.backup) {
       model.records = new Map(model.backup.records.map((record) => [record.id, record]));
       model.deletions.clear();

@@ -102,12 +102,12 @@ export const TASK_COMMANDS: Record<string, Command> = {
     model.undo = () => model.records.delete(receiptId);
   },
 
-  complete: createTaskCommand(completeAndConfirm, (progress, app) => ({
+  completeTask: createTaskCommand(completeAndConfirm, (progress, app) => ({
     ...advanceProgress(findNextDueAt(progress, getNow(app))),
     completionCount: progress.completionCount + (progress.rule ? 1 : 0),
   })),
 
-  snooze: createTaskCommand(
+  snoozeTask: createTaskCommand(
     (task) => snoozeTask(getOccurrence(task)),
     ({ dueAt, movedTo = dueAt, snoozedUntil }, app) => {
       const snoozeEnd = new Date(app.services.clock.getTimestamp() + 15 * MINUTE_MS).toISOString();
@@ -115,7 +115,7 @@ export const TASK_COMMANDS: Record<string, Command> = {
     },
   ),
 
-  skip: createTaskCommand(
+  skipOccurrence: createTaskCommand(
     (task) => skipTasks([task]),
     (progress, app) =>
       progress.rule && progress.dueAt > getNow(app) ? advanceProgress(findNextDueAt(progress)) : undefined,

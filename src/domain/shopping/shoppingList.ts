@@ -28,7 +28,7 @@ export const shoppingItemSchema = z.object({
   sortOrder: z.int(),
 });
 
-/** An item name that the user has added before. It outlives the item, and feeds the suggestion chips. */
+/** An item name that the user has added before. It outlives the item, and is the source of the suggestions. */
 export const itemHistoryEntrySchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(MAX_ITEM_NAME_LENGTH),

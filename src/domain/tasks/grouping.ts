@@ -40,7 +40,7 @@ export function groupOpenTasks(
 const MAX_NEXT_TASKS = 5;
 const MIN_OVERDUE_SLOTS = 2;
 
-/** The tasks of the Home card: the most recently missed ones lead, without crowding out those to come. */
+/** The tasks of the Home card: the latest overdue ones first, with slots left for the upcoming ones. */
 export function getNextTasks({ overdue, today, tomorrow, thisWeek, later }: TaskGroups): Task[] {
   const upcoming = [today, tomorrow, thisWeek, later].flatMap((group) => group.slice(0, MAX_NEXT_TASKS));
   const overdueSlotCount = Math.max(MIN_OVERDUE_SLOTS, MAX_NEXT_TASKS - upcoming.length);

@@ -8,7 +8,7 @@ import {
   type Instant,
   type LocalDateTime,
 } from "../dates";
-import { amountMinorSchema, currencySchema, idSchema } from "../fields";
+import { idSchema, moneySchema } from "../fields";
 
 export const MAX_TASK_TITLE_LENGTH = 120;
 export const MAX_REPEAT_INTERVAL = 999;
@@ -52,7 +52,7 @@ export const taskSchema = z.object({
   /** Adds a second reminder 30 minutes after each occurrence that is still open. */
   remindAgain: z.boolean().optional(),
   /** What one occurrence of a bill or subscription costs. */
-  cost: z.object({ amountMinor: amountMinorSchema, currency: currencySchema }).optional(),
+  cost: moneySchema.optional(),
   /** Equals `id`, and prefixes the identifier of each notification of this task. */
   notificationId: idSchema,
   createdAt: instantSchema,

@@ -32,7 +32,7 @@ export async function readBackup(
     let readByteCount = 0;
     for (let chunk = await file.readChunk(); chunk; chunk = await file.readChunk()) {
       for (const { path, base64 } of parser.write(chunk)) {
-        // A failed write may leave a partial file, so the path is noted first.
+        // A failed write may leave a partial file, so the path is recorded first.
         writtenPaths.add(path);
         await withFailureReason("writeFailed", photoStorage.writeBase64(path, base64));
       }

@@ -35,7 +35,7 @@ async function startWithDeletions(data, deletions) {
   return { services, store, getGroups, getGroup, runThunk };
 }
 
-describe("bringing back", () => {
+describe("restoring", () => {
   test("a task returns with its completions", async () => {
     const task = buildTask({ repeat: "daily" });
     const data = { tasks: [task], completions: [buildCompletion({ taskId: task.id })] };
@@ -71,7 +71,7 @@ describe("bringing back", () => {
       expect(await readStoredData(services)).toMatchObject({ ...data, deletedRecords: [] });
     });
 
-    test("gets a new list when that one is gone for good", async () => {
+    test("gets a new list when that one has been purged", async () => {
       const { services, getGroup, runThunk } = await startWithDeletions(data, deletions);
       await runThunk(purgeGroups([getGroup("lists")]));
 
@@ -95,7 +95,7 @@ describe("bringing back", () => {
   });
 });
 
-describe("the final delete", () => {
+describe("purging", () => {
   test("keeps the record and its photo when the write fails", async () => {
     const { services, getGroups, runThunk } = await startWithDeletions({ receipts: [RECEIPT] }, [
       ["receipts", [RECEIPT]],
@@ -146,7 +146,7 @@ describe("after 30 days", () => {
   });
 });
 
-test("a mode hides the deletions of its hidden modules, and emptying spares them", async () => {
+test("a mode hides the deletions of its hidden modules, and purging all keeps them", async () => {
   const document = buildDocument();
   const { services, getGroups, runThunk } = await startWithDeletions(
     { settings: { mode: "student" }, documents: [document], lists: [LIST] },
