@@ -25,6 +25,7 @@ export class BackupScanner {
   private previousToken?: ParsedTokenInfo;
   private depth = 0;
   private field = "";
+  private emittedValueDepth = Infinity;
   private recordIndex = 0;
   /** A lower bound on the size of the current record, whatever its indentation and escapes. */
   private recordLength = 0;
@@ -82,7 +83,7 @@ export class BackupScanner {
     }
 
     // The parser builds an emitted object in memory, and discards the values of unknown fields at once.
-    if (this.isInsideEmittedObject()) {
+    if (this.depth > this.emittedValueDepth) {
       this.recordLength += typeof value === "string" ? value.length : 1;
     }
     if (this.recordLength > MAX_RECORD_BYTES) {
@@ -98,6 +99,7 @@ export class BackupScanner {
     }
     this.fields.add(field);
     this.field = field;
+    this.emittedValueDepth = getEmittedValueDepth(field);
     this.recordIndex = 0;
   }
 
@@ -107,14 +109,15 @@ export class BackupScanner {
     }
   }
 
-  private isInsideEmittedObject(): boolean {
-    return (
-      (this.depth > 2 && STREAMED_FIELDS.includes(this.field)) ||
-      (this.depth > 1 && HEADER_FIELDS.includes(this.field))
-    );
-  }
-
   private createSizeError(): BackupError {
     return new BackupError(this.field === "photos" ? "photoTooLarge" : "recordTooLarge", this.getLocation());
   }
+}
+
+/** Returns the nesting depth at which the parser emits the values of `field`, or Infinity for an unknown field. */
+function getEmittedValueDepth(field: string): number {
+  if (STREAMED_FIELDS.includes(field)) {
+    return 2;
+  }
+  return HEADER_FIELDS.includes(field) ? 1 : Infinity;
 }

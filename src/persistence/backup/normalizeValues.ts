@@ -72,15 +72,17 @@ export function isDateField(field: string): boolean {
 
 /** Drops the fields that are `null` or an empty date, and rewrites dates, times and codes. Free text stays as it is. */
 export function normalizeFields(record: object, timeZone: string): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(record).flatMap(([field, value]) => {
-      const normalize = NORMALIZERS.get(field);
-      if (value === null || (normalize && value === "")) {
-        return [];
-      }
-      return [[field, normalize && typeof value === "string" ? normalize(value.trim(), timeZone) : value]];
-    }),
-  );
+  const fields: Record<string, unknown> = { ...record };
+  for (const field of Object.keys(fields)) {
+    const value = fields[field];
+    const normalize = NORMALIZERS.get(field);
+    if (value === null || (normalize && value === "")) {
+      delete fields[field];
+    } else if (normalize && typeof value === "string") {
+      fields[field] = normalize(value.trim(), timeZone);
+    }
+  }
+  return fields;
 }
 
 /** Returns padded, standard base64, which iOS requires, or undefined when `value` is not base64. */
