@@ -23,6 +23,9 @@ export interface DeviceSettings {
   hasDialler: boolean;
   canSaveToDirectory: boolean;
   failsStorageWrites: boolean;
+  /** While true, a storage write never settles. */
+  suspendsStorageWrites: boolean;
+  failsScheduling: boolean;
 }
 
 export interface DeviceState extends DeviceSettings {
@@ -43,6 +46,8 @@ const INITIAL_STATE: DeviceState = {
   hasDialler: true,
   canSaveToDirectory: true,
   failsStorageWrites: false,
+  suspendsStorageWrites: false,
+  failsScheduling: false,
   pendingNotifications: [],
   deliveredNotifications: [],
   actionLabels: { done: "Done", snooze: "Snooze" },

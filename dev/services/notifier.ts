@@ -59,8 +59,8 @@ export const notifier: Notifier = {
   maxPendingCount: 60,
   configure: async ({ done, snooze }) => updateDeviceState({ actionLabels: { done, snooze } }),
   async schedule(id, fireAt, payload, actions) {
-    const { notificationPermission, pendingNotifications } = getDeviceState();
-    if (notificationPermission !== "granted") {
+    const { notificationPermission, pendingNotifications, failsScheduling } = getDeviceState();
+    if (notificationPermission !== "granted" || failsScheduling) {
       return null;
     }
     const notifications = [...omitNotification(pendingNotifications, id), { id, fireAt, payload, actions }];

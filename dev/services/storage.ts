@@ -9,7 +9,7 @@ async function runWrite(operation: () => Promise<void>): Promise<void> {
   if (getDeviceState().failsStorageWrites) {
     throw new Error("Storage write failed because failsStorageWrites is true");
   }
-  return operation();
+  return getDeviceState().suspendsStorageWrites ? new Promise(() => {}) : operation();
 }
 
 export const storage: KeyValueStorage = {
