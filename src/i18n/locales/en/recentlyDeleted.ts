@@ -24,7 +24,7 @@ export const recentlyDeleted = {
   fallbackListName: "Brought back",
   purge: "Delete for good",
   purgeQuestion: "Delete “%{name}” for good?",
-  purgeWarning: "This can’t be undone. Any photos go for good too.",
+  purgeWarning: "This can’t be undone. Any photos are deleted too.",
   purged: "Deleted for good",
   purgeAll: "Delete all",
   purgeAllQuestion: "Delete everything here for good?",

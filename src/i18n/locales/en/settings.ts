@@ -17,7 +17,7 @@ export const settings = {
     },
     simple: {
       name: "Simple",
-      description: "Big text, big buttons and a one-tap call",
+      description: "Big text, big buttons and a quick way to call",
     },
   },
   language: "Language",

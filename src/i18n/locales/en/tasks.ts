@@ -65,7 +65,7 @@ export const tasks = {
       other: "Skip these %{count} tasks this time?",
     },
     message:
-      "A repeating task isn’t moved onto its next date, and medicine isn’t moved at all. Later dates stay as they are.",
+      "Regular medicine is never moved, and neither is a task that is due again by then. Later dates stay as they are.",
   },
   empty: {
     title: "No tasks yet",
@@ -103,7 +103,7 @@ export const tasks = {
   },
   laterDose: {
     title: "This dose isn’t for today",
-    message: "The next dose of “%{title}” is on %{date}. If you mark it now, it won’t remind you that day.",
+    message: "The next dose of “%{title}” is on %{date}. If you mark it now, there’s no reminder that day.",
     confirm: "Mark %{date} as taken",
   },
   notices: {

@@ -39,8 +39,8 @@ export const common: Translation<typeof english> = {
   deleteExplanation: "Todo se guarda 30 días en «Eliminados recientemente», en Ajustes.",
   saveFailed: "No se ha podido guardar. Comprueba que el teléfono tenga espacio libre y vuelve a intentarlo.",
   tooLong: {
-    one: "Cabe %{count} carácter.",
-    other: "Caben hasta %{count} caracteres.",
+    one: "Usa como máximo %{count} carácter.",
+    other: "Usa como máximo %{count} caracteres.",
   },
   unsaved: {
     title: "¿Salir sin guardar?",

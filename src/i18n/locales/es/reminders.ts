@@ -8,7 +8,7 @@ export const reminders: Translation<typeof english> = {
     thenOnDate: "Recordatorio el %{date} (%{time}) y después el %{nextDate}.",
     thenAtTime: "Recordatorio el %{date} (%{time}) y otro más tarde (%{nextTime}).",
     thenOnDateAtTime: "Recordatorio el %{date} (%{time}) y después el %{nextDate} (%{nextTime}).",
-    passed: "Sin recordatorio: su hora ya ha pasado.",
+    passed: "Sin recordatorio: la hora ya ha pasado.",
     earlyOmitted: "Se omite el recordatorio previo para que no se confunda con la dosis anterior.",
     off: "Tu teléfono no lo mostrará hasta que actives los recordatorios en Ajustes.",
   },
@@ -21,7 +21,7 @@ export const reminders: Translation<typeof english> = {
     earlyTitle: "Próximamente: %{title}",
     earlyMedicine: "Aún no es la hora. Dosis prevista para el %{when}.",
     again: "Sigue en tu lista: %{when}",
-    againMedicine: "¿Ya lo has tomado? Entonces solo toca «Hecho». Es la misma dosis: %{when}.",
+    againMedicine: "¿Ya lo has tomado? Basta con tocar «Hecho». Es la misma dosis: %{when}.",
     beforeExpiry: "Caduca el %{date}.",
     onExpiry: "Caduca hoy, %{date}.",
     lockedTitle: "Hay un documento que revisar",
@@ -61,7 +61,7 @@ export const reminders: Translation<typeof english> = {
     tips: {
       sound: {
         title: "Deja que suene",
-        text: "Los modos Silencio, No molestar y Concentración acallan los recordatorios. Añade Nidelo a las apps permitidas.",
+        text: "Los modos Silencio, No molestar y Concentración silencian los recordatorios. Añade Nidelo a las apps permitidas.",
       },
       summary: {
         title: "Elige la entrega inmediata",
@@ -77,7 +77,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Abre Nidelo de vez en cuando",
-        text: "Un teléfono solo guarda cierto número de recordatorios, y cada visita los repone. Abre la app también al viajar, para que sigan la hora local.",
+        text: "Un teléfono solo guarda cierto número de recordatorios, y cada vez que abres la app se programan los siguientes. Ábrela también al viajar, para que sigan la hora local.",
       },
     },
   },

@@ -4,7 +4,7 @@ import type { spending as english } from "../en/spending";
 export const spending: Translation<typeof english> = {
   chooseMonth: "%{month}, elegir un mes",
   thisMonth: "Este mes",
-  chart: "Gastos de seis meses",
+  chart: "Gastos en seis meses",
   change: {
     less: "%{amount} menos que en %{month}",
     more: "%{amount} más que en %{month}",

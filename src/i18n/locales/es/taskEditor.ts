@@ -11,7 +11,7 @@ export const taskEditor: Translation<typeof english> = {
   nextWeek: "En una semana",
   repeat: "Repetir",
   notes: "Notas",
-  movedTo: "Movida solo esta vez: %{when}",
+  movedTo: "Aplazada solo esta vez: %{when}",
   interval: {
     daily: "¿Cada cuántos días?",
     weekly: "¿Cada cuántas semanas?",
@@ -19,7 +19,7 @@ export const taskEditor: Translation<typeof english> = {
     yearly: "¿Cada cuántos años?",
   },
   weekdays: "Estos días",
-  until: "Fecha final",
+  until: "Fecha de fin",
   endsOnSave: "No queda nada pendiente hasta esta fecha. Al guardar, la tarea finaliza.",
   rule: {
     onWeekdays: "%{every}: %{weekdays}",
@@ -51,6 +51,6 @@ export const taskEditor: Translation<typeof english> = {
   errors: {
     title: "Escribe qué hay que hacer.",
     interval: "Escribe un número entero del 1 al %{maximum}.",
-    until: "Elige una fecha final que no sea anterior a la de la tarea.",
+    until: "Elige una fecha de fin que no sea anterior a la de la tarea.",
   },
 };

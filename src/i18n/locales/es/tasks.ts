@@ -64,11 +64,11 @@ export const tasks: Translation<typeof english> = {
   },
   skipQuestion: {
     title: {
-      one: "¿Omitir esta tarea esta vez?",
-      other: "¿Omitir estas %{count} tareas esta vez?",
+      one: "¿Omitir la tarea esta vez?",
+      other: "¿Omitir las %{count} tareas esta vez?",
     },
     message:
-      "Una tarea que se repite no se pasa a su siguiente fecha, y los medicamentos nunca se mueven. Las demás fechas no cambian.",
+      "Los medicamentos habituales nunca cambian de día, ni las tareas que ya se repiten para entonces. Las demás fechas no cambian.",
   },
   empty: {
     title: "Aún no hay tareas",
@@ -83,7 +83,7 @@ export const tasks: Translation<typeof english> = {
     message: "Las tareas que marques se guardan aquí.",
   },
   card: {
-    title: "Lo siguiente",
+    title: "Próximas tareas",
     overdue: {
       one: "%{count} atrasada",
       other: "%{count} atrasadas",

@@ -3,7 +3,7 @@ import type { backup as english } from "../en/backup";
 
 export const backup: Translation<typeof english> = {
   unencrypted:
-    "Une sauvegarde n’est pas chiffrée. Toute personne qui a le fichier peut le lire : gardez-le en lieu sûr.",
+    "La sauvegarde n’est pas chiffrée. Toute personne qui a le fichier peut le lire : gardez-le en lieu sûr.",
   keepOpen: "Gardez Nidelo ouvert jusqu’à la fin.",
   last: {
     never: "Aucune pour l’instant",
@@ -23,7 +23,7 @@ export const backup: Translation<typeof english> = {
     saving: "Enregistrement en cours…",
     savedQuestion: "Avez-vous enregistré la sauvegarde ?",
     savedExplanation:
-      "Nidelo ne voit pas où le fichier est allé. Le plus sûr est de le garder ailleurs que sur ce téléphone.",
+      "Nidelo ne sait pas où se trouve le fichier. Le plus sûr est de le garder ailleurs que sur ce téléphone.",
     saved: "Oui, c’est fait",
     done: "Sauvegarde enregistrée",
     failed: "La sauvegarde n’a pas été enregistrée",
@@ -108,7 +108,7 @@ export const backup: Translation<typeof english> = {
     readFailed:
       "Le fichier n’a pas pu être ouvert. Enregistrez-le d’abord sur ce téléphone, vérifiez l’espace libre, puis réessayez.",
     writeFailed: "Le téléphone n’a pas pu enregistrer les données. Vérifiez l’espace libre, puis réessayez.",
-    shareFailed: "Le partage ne s’est pas ouvert. Réessayez dans un instant.",
+    shareFailed: "Le menu de partage ne s’est pas ouvert. Réessayez dans un instant.",
     nothingReadable: "Rien n’a pu être lu pour l’instant. Redémarrez le téléphone, puis réessayez.",
   },
 };

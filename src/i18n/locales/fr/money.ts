@@ -19,7 +19,7 @@ export const money: Translation<typeof english> = {
     malformed: "Écrivez le nombre comme ceci : %{example}.",
     noDecimals: "Cette devise n’a pas de décimales. Indiquez un nombre entier.",
     tooManyDecimals: "Utilisez %{digits} décimales au maximum.",
-    tooLarge: "Indiquez un nombre jusqu’à %{maximum}.",
+    tooLarge: "Le maximum est de %{maximum}.",
     ambiguous: "Voulez-vous dire %{first} ou %{second} ? Saisissez-le ainsi.",
   },
 };

@@ -18,7 +18,7 @@ export const onboarding: Translation<typeof english> = {
   contact: {
     title: "Qui appeler en cas d’urgence ?",
     message:
-      "Cette personne aura un grand bouton d’appel sur votre accueil. Vous pouvez aussi le faire plus tard.",
+      "Un grand bouton sur l’accueil vous permettra de l’appeler. Vous pouvez aussi l’ajouter plus tard.",
   },
   privacy: "Aucun compte. Tout reste sur ce téléphone.",
   finish: "Commencer",

@@ -8,9 +8,9 @@ export const recovery: Translation<typeof english> = {
       message: "Nidelo n’a rien modifié ni supprimé. Redémarrer le téléphone suffit souvent.",
     },
     missingIndex: {
-      title: "Une partie de vos données manque",
+      title: "Il manque une partie de vos données",
       message:
-        "Nidelo n’en a retrouvé qu’une partie, peut-être après une restauration interrompue. Ce qui reste est intact.",
+        "Nidelo n’a pas tout retrouvé, peut-être à cause d’une restauration interrompue. Ce qui reste est intact.",
     },
     newerVersion: {
       title: "Nidelo doit être mis à jour",

@@ -8,8 +8,8 @@ export const reminders: Translation<typeof english> = {
     thenOnDate: "Rappel le %{date} à %{time}, puis le %{nextDate}.",
     thenAtTime: "Rappel le %{date} à %{time}, puis à %{nextTime}.",
     thenOnDateAtTime: "Rappel le %{date} à %{time}, puis le %{nextDate} à %{nextTime}.",
-    passed: "Pas de rappel : son heure est déjà passée.",
-    earlyOmitted: "Le rappel anticipé est omis, pour ne pas être confondu avec la dose précédente.",
+    passed: "Pas de rappel : l’heure est déjà passée.",
+    earlyOmitted: "Pas de rappel anticipé, pour éviter toute confusion avec la dose précédente.",
     off: "Votre téléphone ne l’affichera qu’une fois les rappels activés dans les Réglages de Nidelo.",
   },
   actions: {
@@ -67,16 +67,16 @@ export const reminders: Translation<typeof english> = {
         text: "Si vous utilisez le résumé programmé, choisissez l’envoi immédiat dans les notifications de Nidelo.",
       },
       battery: {
-        title: "Levez la limite de batterie",
+        title: "Levez les restrictions de batterie",
         text: "Dans les réglages de l’app Nidelo, ouvrez Batterie et choisissez « Sans restriction ».",
       },
       hibernation: {
-        title: "Gardez Nidelo en éveil",
+        title: "Évitez la mise en veille de Nidelo",
         text: "Android suspend les apps inutilisées pendant des mois. Dans les réglages de l’app Nidelo, désactivez « Suspendre l’activité si inutilisée ». Après un arrêt forcé, rouvrez Nidelo.",
       },
       openApp: {
         title: "Ouvrez Nidelo de temps en temps",
-        text: "Un téléphone ne garde qu’un nombre limité de rappels, et chaque ouverture les complète. Ouvrez aussi l’app en voyage, pour qu’ils suivent l’heure locale.",
+        text: "Un téléphone ne garde qu’un nombre limité de rappels, et chaque ouverture programme les suivants. Ouvrez aussi l’app en voyage, pour qu’ils suivent l’heure locale.",
       },
     },
   },

@@ -42,7 +42,7 @@ export const shopping: Translation<typeof english> = {
     other: "%{count} articles ajoutés",
   },
   uncheckedAll: "Tout est décoché",
-  shareFailed: "Le partage ne s’est pas ouvert. Réessayez.",
+  shareFailed: "Le menu de partage ne s’est pas ouvert. Réessayez.",
   listForm: {
     name: "Nom de la liste",
     nameRequired: "Donnez un nom à la liste.",

@@ -68,11 +68,11 @@ export const tasks: Translation<typeof english> = {
       other: "Ignorer ces %{count} tâches pour cette fois ?",
     },
     message:
-      "Une tâche récurrente ne se reporte pas sur sa prochaine date, et un médicament ne se reporte jamais. Les dates suivantes ne changent pas.",
+      "Un médicament régulier ne se reporte jamais, pas plus qu’une tâche qui revient déjà d’ici là. Les dates suivantes ne changent pas.",
   },
   empty: {
     title: "Pas encore de tâches",
-    message: "Notez-le une fois, Nidelo vous le rappellera au bon moment.",
+    message: "Notez une tâche, et Nidelo vous la rappellera au bon moment.",
   },
   allDone: {
     title: "Tout est fait",
@@ -83,7 +83,7 @@ export const tasks: Translation<typeof english> = {
     message: "Les tâches que vous cochez se retrouvent ici.",
   },
   card: {
-    title: "À suivre",
+    title: "À venir",
     overdue: {
       one: "%{count} en retard",
       other: "%{count} en retard",

@@ -102,7 +102,7 @@ export const backup: Translation<typeof english> = {
     readFailed:
       "Non è stato possibile aprire il file. Salvalo prima su questo telefono, controlla lo spazio libero e riprova.",
     writeFailed: "Il telefono non è riuscito a salvare i dati. Controlla lo spazio libero, poi riprova.",
-    shareFailed: "La condivisione non si è aperta. Riprova tra un attimo.",
+    shareFailed: "Non è stato possibile condividere. Riprova tra un attimo.",
     nothingReadable: "Al momento non è stato possibile leggere nulla. Riavvia il telefono, poi riprova.",
   },
 };

@@ -39,8 +39,8 @@ export const common: Translation<typeof english> = {
   deleteExplanation: "Tutto resta per 30 giorni in «Eliminati di recente», nelle Impostazioni.",
   saveFailed: "Non è stato possibile salvare. Controlla che il telefono abbia spazio libero e riprova.",
   tooLong: {
-    one: "C’è spazio per %{count} carattere.",
-    other: "C’è spazio per %{count} caratteri.",
+    one: "Usa al massimo %{count} carattere.",
+    other: "Usa al massimo %{count} caratteri.",
   },
   unsaved: {
     title: "Uscire senza salvare?",

@@ -10,7 +10,7 @@ export const photos: Translation<typeof english> = {
   replaceTitle: "Sostituisci la foto",
   remove: "Rimuovi",
   adding: "Aggiunta della foto…",
-  missing: "Questa foto manca",
+  missing: "Foto non trovata",
   missingMessage: "Non è più su questo telefono. Torna indietro per aggiungerne un’altra.",
   shareFailed: "Non è stato possibile condividere la foto. Riprova.",
   failures: {

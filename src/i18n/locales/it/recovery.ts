@@ -4,7 +4,7 @@ import type { recovery as english } from "../en/recovery";
 export const recovery: Translation<typeof english> = {
   failures: {
     unreadable: {
-      title: "I tuoi dati non si sono aperti",
+      title: "Non è stato possibile aprire i dati",
       message: "Nidelo non ha modificato né eliminato nulla. Spesso basta riavviare il telefono.",
     },
     missingIndex: {

@@ -8,7 +8,7 @@ export const reminders: Translation<typeof english> = {
     thenOnDate: "Promemoria: %{date} alle %{time}. Il successivo: %{nextDate}.",
     thenAtTime: "Promemoria: %{date} alle %{time}, poi alle %{nextTime}.",
     thenOnDateAtTime: "Promemoria: %{date} alle %{time}. Il successivo: %{nextDate} alle %{nextTime}.",
-    passed: "Nessun promemoria: il suo orario è già passato.",
+    passed: "Nessun promemoria: l’orario è già passato.",
     earlyOmitted: "Il promemoria anticipato viene omesso, per non confonderlo con la dose precedente.",
     off: "Il telefono lo mostrerà solo dopo che avrai attivato i promemoria nelle Impostazioni di Nidelo.",
   },
@@ -21,7 +21,7 @@ export const reminders: Translation<typeof english> = {
     earlyTitle: "In arrivo: %{title}",
     earlyMedicine: "Non è ancora il momento. Dose prevista per %{when}.",
     again: "È ancora in lista: %{when}",
-    againMedicine: "Già preso? Allora tocca solo «Fatto». È la stessa dose: %{when}.",
+    againMedicine: "Già preso? Basta toccare «Fatto». È la stessa dose: %{when}.",
     beforeExpiry: "Scadenza: %{date}.",
     onExpiry: "Scade oggi, %{date}.",
     lockedTitle: "C’è un documento da controllare",
@@ -60,7 +60,7 @@ export const reminders: Translation<typeof english> = {
     tips: {
       sound: {
         title: "Consenti il suono",
-        text: "Le modalità Silenzioso, Non disturbare e Full immersion silenziano i promemoria. Aggiungi Nidelo alle app consentite.",
+        text: "Le modalità Silenzioso, Non disturbare e Full immersion tolgono il suono ai promemoria. Aggiungi Nidelo alle app consentite.",
       },
       summary: {
         title: "Scegli la consegna immediata",
@@ -76,7 +76,7 @@ export const reminders: Translation<typeof english> = {
       },
       openApp: {
         title: "Apri Nidelo ogni tanto",
-        text: "Un telefono conserva solo un certo numero di promemoria, e ogni apertura li rinnova. Apri l’app anche in viaggio, così seguono l’ora locale.",
+        text: "Un telefono conserva solo un certo numero di promemoria, e a ogni apertura vengono programmati i successivi. Apri l’app anche in viaggio, così seguono l’ora locale.",
       },
     },
   },

@@ -24,7 +24,7 @@ export const shopping: Translation<typeof english> = {
   menu: {
     open: "Altro",
     openFor: "Altro per «%{name}»",
-    clearChecked: "Elimina gli spuntati",
+    clearChecked: "Elimina gli articoli spuntati",
     uncheckAll: "Togli tutte le spunte",
     rename: "Rinomina la lista",
     delete: "Elimina la lista",
@@ -42,7 +42,7 @@ export const shopping: Translation<typeof english> = {
     other: "%{count} articoli aggiunti",
   },
   uncheckedAll: "Spunte tolte",
-  shareFailed: "La condivisione non si è aperta. Riprova.",
+  shareFailed: "Non è stato possibile condividere. Riprova.",
   listForm: {
     name: "Nome della lista",
     nameRequired: "Dai un nome alla lista.",

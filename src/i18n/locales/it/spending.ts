@@ -4,10 +4,10 @@ import type { spending as english } from "../en/spending";
 export const spending: Translation<typeof english> = {
   chooseMonth: "%{month}, scegli un mese",
   thisMonth: "Questo mese",
-  chart: "Uscite di sei mesi",
+  chart: "Uscite in sei mesi",
   change: {
-    less: "%{amount} in meno di %{month}",
-    more: "%{amount} in più di %{month}",
+    less: "%{amount} in meno rispetto a %{month}",
+    more: "%{amount} in più rispetto a %{month}",
     same: "Come nel mese di %{month}",
   },
   empty: {

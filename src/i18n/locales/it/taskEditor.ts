@@ -22,7 +22,7 @@ export const taskEditor: Translation<typeof english> = {
   until: "Data di fine",
   endsOnSave: "Non resta nulla da fare entro questa data. Salvando, l’attività si conclude.",
   rule: {
-    onWeekdays: "%{every}, di %{weekdays}",
+    onWeekdays: "%{every}: %{weekdays}",
     onDay: "%{every}, il giorno %{day}",
     onDayOrLast: "%{every}, il giorno %{day} o l’ultimo se il mese è più corto",
     onDate: "%{every}, il giorno %{date}",

@@ -64,11 +64,11 @@ export const tasks: Translation<typeof english> = {
   },
   skipQuestion: {
     title: {
-      one: "Saltare questa attività per questa volta?",
-      other: "Saltare queste %{count} attività per questa volta?",
+      one: "Saltare l’attività per questa volta?",
+      other: "Saltare %{count} attività per questa volta?",
     },
     message:
-      "Un’attività ricorrente non si sposta sulla data successiva, e i farmaci non si spostano mai. Le altre date restano uguali.",
+      "I farmaci abituali non si spostano mai, e nemmeno le attività che per allora si ripetono già. Le altre date restano uguali.",
   },
   empty: {
     title: "Ancora nessuna attività",
