@@ -16,6 +16,8 @@ const VARIANTS = {
 } as const satisfies Record<string, { background?: ColorName; foreground: ColorName }>;
 
 const MIN_PRIMARY_HEIGHT = 54;
+// At large text a longer label wraps, which would leave its icon alone at the edge.
+const MAX_STACKED_LABEL_LENGTH = 17;
 
 /** Something that the user can do. Buttons, headers and menus all take it. */
 export interface UserAction {
@@ -39,8 +41,9 @@ export function Button({
   accessibleName = label,
   style,
 }: ButtonProps): ReactNode {
-  const { colors, isHighContrast, borderWidth, touchTarget } = useTheme();
+  const { colors, isHighContrast, borderWidth, touchTarget, isStacked } = useTheme();
   const { background, foreground } = VARIANTS[variant];
+  const hasRoomForIcon = !isStacked || label.length <= MAX_STACKED_LABEL_LENGTH;
   return (
     <Touchable
       role="button"
@@ -56,7 +59,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={20} color={foreground} />}
+      {icon && hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -18,6 +18,8 @@ interface IconButtonProps extends IconAction {
   accessibleName?: string;
   color?: ColorName;
   size?: number;
+  /** Puts the icon after the label in Simple mode. */
+  isIconTrailing?: boolean;
 }
 
 /** Simple mode has no unlabelled icon, so there `label` is shown too. */
@@ -28,6 +30,7 @@ export function IconButton({
   accessibleName = label,
   color,
   size = 24,
+  isIconTrailing = false,
 }: IconButtonProps): ReactNode {
   const { isSimple } = useTheme();
   return (
@@ -35,7 +38,7 @@ export function IconButton({
       role="button"
       aria-label={accessibleName}
       onPress={onPress}
-      style={[styles.button, isSimple && styles.labelled]}
+      style={[styles.button, isSimple && styles.labelled, isIconTrailing && styles.reversed]}
     >
       <Icon name={icon} size={isSimple ? 20 : size} color={color} />
       {isSimple && (
@@ -50,5 +53,6 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { justifyContent: "center", borderRadius: RADIUS.round },
   labelled: { gap: SPACING.xs, paddingHorizontal: SPACING.md, borderRadius: RADIUS.button },
+  reversed: { flexDirection: "row-reverse" },
   label: { flexShrink: 1 },
 });

@@ -18,7 +18,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, message, actions = [] }: BannerProps): ReactNode {
-  const { colors, isHighContrast, borderWidth } = useTheme();
+  const { colors, isHighContrast, borderWidth, isStacked } = useTheme();
   return (
     <View
       style={[
@@ -27,8 +27,8 @@ export function Banner({ tone, icon, message, actions = [] }: BannerProps): Reac
         isHighContrast && { borderWidth, borderColor: colors[tone] },
       ]}
     >
-      <View style={styles.message}>
-        <Icon name={icon} color={tone} />
+      <View style={[styles.message, isStacked && styles.fullWidth]}>
+        {!isStacked && <Icon name={icon} color={tone} />}
         <AppText variant="detail" style={styles.text}>
           {message}
         </AppText>
@@ -57,8 +57,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  fullWidth: { flexBasis: "100%" },
   text: { flex: 1 },
 });

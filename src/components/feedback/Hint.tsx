@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ColorName } from "../../theme/colors";
+import { getTextStyle } from "../../theme/textStyles";
+import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { AppText } from "../AppText";
 import { Icon, type IconName } from "../Icon";
@@ -15,9 +17,10 @@ interface HintProps {
 
 /** A quiet line of explanation. */
 export function Hint({ icon, text, color = "textMuted" }: HintProps): ReactNode {
+  const { lineHeight } = getTextStyle(useTheme(), "detail");
   return (
     <View style={styles.hint}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon name={icon} size={17} color={color} />
       </View>
       <AppText variant="detail" color={color} style={styles.text}>
@@ -35,6 +38,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   hint: { flexDirection: "row", gap: SPACING.sm, paddingHorizontal: SPACING.xs },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: "center" },
   text: { flex: 1 },
 });

@@ -121,9 +121,8 @@ const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactNode {
-  const { colors, isStacked } = useTheme();
-  const width = isStacked ? 140 : 210;
+export function Illustration({ name, width }: { name: IllustrationName; width: number }): ReactNode {
+  const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={width} height={width * 0.8} viewBox="0 0 200 160">

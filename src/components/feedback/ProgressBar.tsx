@@ -30,7 +30,7 @@ export function ProgressBar({ fraction, color = "primary", accessibleName }: Pro
           })}
       style={[
         styles.track,
-        { backgroundColor: colors.surfaceMuted },
+        { backgroundColor: isHighContrast ? colors.surfaceMuted : colors.divider },
         isHighContrast && { height: 12, borderWidth, borderColor: colors.outline },
       ]}
     >

@@ -14,9 +14,15 @@ export interface StatusChipProps {
 }
 
 export function StatusChip({ tone, icon, label }: StatusChipProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isHighContrast } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: colors[`${tone}Container`] }]}>
+    <View
+      style={[
+        styles.chip,
+        { backgroundColor: colors[`${tone}Container`] },
+        isHighContrast && { borderWidth: 1, borderColor: colors[tone] },
+      ]}
+    >
       <Icon name={icon} size={14} color={tone} />
       <AppText variant="label" color={tone} style={styles.label}>
         {label}

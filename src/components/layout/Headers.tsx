@@ -68,7 +68,7 @@ export function NavigationBar({
   actions = [],
   trailing,
 }: NavigationBarProps): ReactNode {
-  const { isSimple } = useTheme();
+  const { isSimple, isStacked } = useTheme();
   return (
     <View style={styles.navigationBar}>
       <IconButton {...leadingAction} />
@@ -76,7 +76,8 @@ export function NavigationBar({
         <AppText
           role="heading"
           variant="headline"
-          maxScale={1.3}
+          // The bar does not scroll, so a second line would take its height from the form.
+          maxScale={isStacked ? 1.15 : 1.3}
           style={isSimple ? styles.wrappingBarTitle : styles.barTitle}
         >
           {title}

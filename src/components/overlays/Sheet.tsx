@@ -4,15 +4,12 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useI18n } from "../../i18n/I18nContext";
 import { getEntranceStyle } from "../../theme/motion";
 import { useTheme } from "../../theme/ThemeContext";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../theme/tokens";
-import { AppText } from "../AppText";
-import { IconButton } from "../controls/IconButton";
 import { useCloseOverlay } from "./OverlayHost";
+import { SheetHeader } from "./SheetHeader";
 import { useBackButton } from "./useBackButton";
-import { useScreenReaderFocus } from "./useScreenReaderFocus";
 
 const MIN_HEIGHT_FOR_FIXED_HEADER = 480;
 
@@ -39,36 +36,18 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const theme = useTheme();
-  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const closeOverlay = useCloseOverlay();
   const requestClose = onRequestClose ?? closeOverlay;
   useBackButton(requestClose);
-  const titleRef = useScreenReaderFocus(title);
 
   // At large text or in landscape, a fixed header would leave no room for a field above the keyboard.
   const isSpaceLimited = theme.isStacked || windowHeight < MIN_HEIGHT_FOR_FIXED_HEADER;
   const isHeaderFixed = isList || (hasCloseButton && !isSpaceLimited);
-  const header = (
-    <View style={[styles.header, hasCloseButton && styles.headerWithButton]}>
-      <AppText
-        ref={titleRef}
-        accessible
-        role="heading"
-        variant="headline"
-        maxScale={1.3}
-        style={[!theme.isSimple && styles.fill, styles.title, hasCloseButton && styles.titleWithButton]}
-      >
-        {title}
-      </AppText>
-      {hasCloseButton && (
-        <View style={styles.closeButton}>
-          <IconButton icon="close" label={t("common.close")} onPress={requestClose} />
-        </View>
-      )}
-    </View>
-  );
+  // With limited space and in Simple mode, the content usually scrolls behind the footer.
+  const hasFooterDivider = isSpaceLimited || theme.isSimple;
+  const header = <SheetHeader title={title} onClose={hasCloseButton ? requestClose : undefined} />;
 
   return (
     <KeyboardAvoidingView
@@ -113,7 +92,16 @@ export function Sheet({
             <View style={styles.content}>{children}</View>
           </ScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              hasFooterDivider && { borderTopWidth: theme.borderWidth, borderColor: theme.colors.divider },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -130,31 +118,12 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap-reverse",
-    alignItems: "center",
-    // Margins, because Yoga swaps the top and bottom padding of a "wrap-reverse" row.
-    marginTop: SPACING.xl,
-    marginBottom: SPACING.md,
-    paddingLeft: SPACING.lg + SPACING.xs,
-    paddingRight: SPACING.lg,
-  },
-  headerWithButton: {
-    marginTop: SPACING.md,
-    marginBottom: SPACING.sm,
-    paddingRight: SPACING.sm,
-  },
-  title: { flexShrink: 1 },
-  // A title of several lines keeps the margins that the button gives to a single line.
-  titleWithButton: { paddingVertical: SPACING.sm },
-  closeButton: { marginLeft: "auto" },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.lg,
   },
 });

@@ -53,7 +53,12 @@ export function PeriodStepper({
       <View style={styles.row}>
         <IconButton icon="chevron-back" label={t("pickers.earlier")} onPress={() => stepPeriod(-1)} />
         {!isSimple && titleButton}
-        <IconButton icon="chevron-forward" label={t("pickers.later")} onPress={() => stepPeriod(1)} />
+        <IconButton
+          icon="chevron-forward"
+          isIconTrailing
+          label={t("pickers.later")}
+          onPress={() => stepPeriod(1)}
+        />
       </View>
     </View>
   );
