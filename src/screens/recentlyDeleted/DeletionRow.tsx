@@ -7,6 +7,7 @@ import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectNow } from "../../store/core/selectors";
 import { selectAreDocumentsLocked } from "../../store/lock/selectors";
+import { useTheme } from "../../theme/ThemeContext";
 import { describeDaysLeft, describeDeletionKind, describeDeletionName } from "./describeDeletion";
 
 const ICON_BY_COLLECTION: Record<TargetEntry["collection"], IconName> = {
@@ -24,11 +25,12 @@ interface DeletionRowProps {
 
 export const DeletionRow = memo(function DeletionRow({ group, onPress }: DeletionRowProps): ReactNode {
   const i18n = useI18n();
+  const separator = useTheme().isStacked ? "\n" : " · ";
   const { collection } = group.target;
   const { instant: now } = useAppSelector(selectNow);
-  const isCovered = useAppSelector(selectAreDocumentsLocked) && collection === "documents";
+  const isLocked = useAppSelector(selectAreDocumentsLocked) && collection === "documents";
   const daysLeftText = describeDaysLeft(i18n, group, now);
-  return isCovered ? (
+  return isLocked ? (
     <Row
       icon="lock-closed-outline"
       label={i18n.t("recentlyDeleted.lockedDocument")}
@@ -39,7 +41,7 @@ export const DeletionRow = memo(function DeletionRow({ group, onPress }: Deletio
     <Row
       icon={ICON_BY_COLLECTION[collection]}
       label={describeDeletionName(i18n, group)}
-      description={`${describeDeletionKind(i18n, group)} · ${daysLeftText}`}
+      description={[describeDeletionKind(i18n, group), daysLeftText].join(separator)}
       onPress={() => onPress(group)}
     />
   );

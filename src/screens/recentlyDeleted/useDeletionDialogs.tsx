@@ -22,15 +22,15 @@ export function useDeletionDialogs(): DeletionDialogs {
   const showOverlay = useOverlay();
   const i18n = useI18n();
   const { t } = i18n;
-  const areDocumentsCovered = useAppSelector(selectAreDocumentsLocked);
+  const areDocumentsLocked = useAppSelector(selectAreDocumentsLocked);
   const closeDialog = useRef<() => void>(undefined);
 
   // An open dialog may name a document.
   useEffect(() => {
-    if (areDocumentsCovered) {
+    if (areDocumentsLocked) {
       closeDialog.current?.();
     }
-  }, [areDocumentsCovered]);
+  }, [areDocumentsLocked]);
 
   const confirmPurge = useCallback<DeletionDialogs["confirmPurge"]>(
     (groups, question) => {

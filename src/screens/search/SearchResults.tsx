@@ -1,8 +1,10 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { memo, useEffect, useMemo, useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { Hint } from "../../components/feedback/Hint";
 import { useAnnouncement } from "../../components/feedback/useAnnouncement";
 import { GroupedList, type ListEntry } from "../../components/lists/GroupedList";
 import { isModuleVisible } from "../../domain/modes";
@@ -22,12 +24,13 @@ import { useResultSections } from "./useResultSections";
 export const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useI18n();
   const hasDocuments = useAppSelector((state) => isModuleVisible(selectMode(state), "documents"));
-  const areDocumentsCovered = useAppSelector(selectAreDocumentsLocked);
+  const areDocumentsLocked = useAppSelector(selectAreDocumentsLocked);
   const records = useAppSelector(selectSearchableRecords, shallowEqual);
   const { shownValue: shownRecords, toggledIds, markToggled } = useFrozenList(records);
   const matches = useMemo(() => searchRecords(shownRecords, query), [query, shownRecords]);
   const hasQuery = query !== "";
-  const sections = useResultSections(matches, query, hasQuery && hasDocuments && areDocumentsCovered);
+  const hasUnlockRow = hasQuery && hasDocuments && areDocumentsLocked;
+  const sections = useResultSections(matches, query, hasUnlockRow);
   const matchCount = Object.values(matches).reduce((count, found) => count + found.length, 0);
   const listRef = useRef<FlashListRef<ListEntry<SearchResult>>>(null);
 
@@ -47,14 +50,24 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       dividerInset={SPACING.lg}
       keyboardDismissMode="interactive"
       header={
+        hasUnlockRow &&
         matchCount === 0 && (
-          <EmptyState
-            illustration="search"
-            title={t(hasQuery ? "search.noResults.title" : "search.firstUse.title")}
-            message={hasQuery ? t("search.noResults.message") : firstUseMessage}
-          />
+          <View style={styles.hint}>
+            <Hint icon="information-circle-outline" text={t("search.noUnlockedResults")} />
+          </View>
         )
+      }
+      empty={
+        <EmptyState
+          illustration="search"
+          title={t(hasQuery ? "search.noResults.title" : "search.firstUse.title")}
+          message={hasQuery ? t("search.noResults.message") : firstUseMessage}
+        />
       }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  hint: { paddingVertical: SPACING.sm },
 });

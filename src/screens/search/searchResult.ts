@@ -5,7 +5,7 @@ type RecordResult<Name extends keyof SearchableRecords> = {
   [Key in Name]: { id: string; collection: Key; record: RecordTypes[Key] };
 }[Name];
 
-/** One row of the results. The "unlock" row replaces covered documents. */
+/** One row of the results. The "unlock" row replaces locked documents. */
 export type SearchResult = RecordResult<keyof SearchableRecords> | { id: "unlock"; collection?: undefined };
 
 /** Wraps the first `maxCount` matches of `collection`. An `id` is unique only within its collection. */

@@ -1,10 +1,12 @@
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { InlineButton } from "../../components/controls/InlineButton";
 import type { ListSection } from "../../components/lists/GroupedList";
 import type { Module } from "../../domain/modes";
 import type { SearchableRecords } from "../../domain/search/searchRecords";
 import { useI18n } from "../../i18n/I18nContext";
+import { SPACING } from "../../theme/tokens";
 import { createResults, type SearchResult } from "./searchResult";
 
 /** A section starts this short, so that thousands of tasks cannot bury the one matching document. */
@@ -42,11 +44,13 @@ export function useResultSections(
         const detail = formatNumber(matchCount);
         const showAllLabel = t("search.showAll", { count: detail });
         const showAllButton = (
-          <InlineButton
-            label={showAllLabel}
-            accessibleName={`${showAllLabel}, ${title}`}
-            onPress={() => setExpansions([...expansions, { module, query }])}
-          />
+          <View style={styles.showAllButton}>
+            <InlineButton
+              label={showAllLabel}
+              accessibleName={`${showAllLabel}, ${title}`}
+              onPress={() => setExpansions([...expansions, { module, query }])}
+            />
+          </View>
         );
         return {
           key: module,
@@ -57,3 +61,8 @@ export function useResultSections(
     [expansions, formatNumber, hasUnlockRow, matches, query, t],
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the button's padding, so that its label lines up with the counts of the other sections.
+  showAllButton: { flexShrink: 1, marginHorizontal: -SPACING.md },
+});

@@ -77,7 +77,7 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
             autoFocus={autoFocus}
             // A single-line input drops the line breaks of a pasted list.
             multiline
-            numberOfLines={Math.min(splitLines(text).length, MAX_VISIBLE_LINE_COUNT)}
+            numberOfLines={splitLines(text).length > 1 ? MAX_VISIBLE_LINE_COUNT : 1}
             submitBehavior="submit"
             enterKeyHint="next"
             onSubmitEditing={submit}

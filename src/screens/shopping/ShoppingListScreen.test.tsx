@@ -37,6 +37,12 @@ async function chooseFromMenu(name) {
   await pressButton(name);
 }
 
+test("an empty list shows no progress", async () => {
+  await openList([]);
+
+  expect(screen.queryByRole("progressbar")).toBeNull();
+});
+
 describe("the add bar", () => {
   test("adds to the same name and unit, unchecks a checked item, and keeps another unit apart", async () => {
     await openList([MILK, CHECKED_BREAD]);

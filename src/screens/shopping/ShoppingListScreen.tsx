@@ -14,10 +14,8 @@ import type { StackScreenProps } from "../../types/routes";
 import { StackScreen } from "../shared/StackScreen";
 import { AddBar } from "./AddBar";
 import { ItemList, type ScrollRequest } from "./ItemList";
-import { ListHeading } from "./ListHeading";
+import { hasLongName, ListHeading } from "./ListHeading";
 import { useListMenu } from "./useListMenu";
-
-const MAX_PINNED_NAME_LENGTH = 30;
 
 export function ShoppingListScreen({ route, navigation }: StackScreenProps<"ShoppingList">): ReactNode {
   const { listId, itemId, isNew } = route.params;
@@ -66,7 +64,7 @@ export function ShoppingListScreen({ route, navigation }: StackScreenProps<"Shop
     onPress: () => openMenu(list),
   };
   // The progress stays in view, unless its heading would leave too little room above the keyboard.
-  const isHeadingPinned = !isStacked && list.name.length <= MAX_PINNED_NAME_LENGTH;
+  const isHeadingPinned = !isStacked && !hasLongName(list);
   const heading = <ListHeading list={list} />;
 
   return (

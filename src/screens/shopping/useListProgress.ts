@@ -5,6 +5,7 @@ import { useI18n } from "../../i18n/I18nContext";
 import { selectListProgress } from "../../store/shopping/selectors";
 
 interface ProgressDisplay {
+  hasItems: boolean;
   fraction: number;
   /** "3/8" */
   text: string;
@@ -19,6 +20,7 @@ export function useListProgress(listId: string): ProgressDisplay {
     shallowEqual,
   );
   return {
+    hasItems: itemCount > 0,
     fraction: itemCount === 0 ? 0 : checkedCount / itemCount,
     text: `${checkedCount}/${itemCount}`,
     description: t("shopping.progress", { checkedCount, itemCount }),
