@@ -2,7 +2,12 @@ import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
-import { findClippedTexts, findOverflowingControls, findSmallControls } from "./support/layoutChecks";
+import {
+  findBrokenWords,
+  findClippedTexts,
+  findOverflowingControls,
+  findSmallControls,
+} from "./support/layoutChecks";
 import { listScenes, openScene } from "./support/sceneRunner";
 import { VARIANTS } from "./support/variants";
 
@@ -40,6 +45,7 @@ for (const variant of [VARIANTS.german, VARIANTS.polish]) {
         await openScene(page, app, scene, variant);
 
         expect.soft(await findOverflowingControls(page)).toEqual([]);
+        expect.soft(await findBrokenWords(page, scene.truncatedTexts)).toEqual([]);
         expect(await findClippedTexts(page, scene.truncatedTexts)).toEqual([]);
       });
     }

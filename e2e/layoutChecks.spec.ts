@@ -1,5 +1,10 @@
 import { expect, test } from "./support/fixtures";
-import { findClippedTexts, findOverflowingControls, findSmallControls } from "./support/layoutChecks";
+import {
+  findBrokenWords,
+  findClippedTexts,
+  findOverflowingControls,
+  findSmallControls,
+} from "./support/layoutChecks";
 
 test("findSmallControls reports a control of 43 px and not one of 44 px", async ({ page }) => {
   await page.setContent(`
@@ -29,4 +34,15 @@ test("findClippedTexts reports cut text and not scrollable text", async ({ page 
     expect.stringMatching(/Einstellungen.*horizontally/),
     expect.stringMatching(/Neue Aufgabe.*vertically/),
   ]);
+});
+
+test("findBrokenWords reports a break inside a word, and not one at a space or a hyphen", async ({
+  page,
+}) => {
+  await page.setContent(`
+    <div style="width: 8ch; font-family: monospace; overflow-wrap: break-word">
+      Neue Einstellungen Kassen-zettel
+    </div>`);
+
+  expect(await findBrokenWords(page)).toEqual(["Einstellungen"]);
 });

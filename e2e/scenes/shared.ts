@@ -12,6 +12,13 @@ async function openPicker(context: SceneContext, label: string): Promise<void> {
   await context.page.getByRole("dialog").waitFor();
 }
 
+async function openYearPicker(context: SceneContext): Promise<void> {
+  const { page, t, i18n } = context;
+  await openPicker(context, t("common.date"));
+  const name = t("pickers.chooseYear", { period: i18n.formatDate("2027-03", "monthYear") });
+  await page.getByRole("button", { name }).click();
+}
+
 async function deleteDentistTask(context: SceneContext): Promise<void> {
   await openDentistTask(context);
   await context.page.getByRole("button", { name: context.t("common.delete"), exact: true }).click();
@@ -19,16 +26,12 @@ async function deleteDentistTask(context: SceneContext): Promise<void> {
 
 const sharedScenes: Scene[] = [
   { name: "date-picker", open: (context) => openPicker(context, context.t("common.date")) },
+  { name: "year-picker", open: openYearPicker },
   {
-    name: "year-picker",
+    name: "month-picker",
     async open(context) {
-      const { page, t, i18n } = context;
-      await openPicker(context, t("common.date"));
-      await page
-        .getByRole("button", {
-          name: t("pickers.chooseYear", { period: i18n.formatDate("2027-03", "monthYear") }),
-        })
-        .click();
+      await openYearPicker(context);
+      await context.page.getByRole("radio", { name: "2027" }).click();
     },
   },
   {
@@ -66,6 +69,24 @@ const sharedScenes: Scene[] = [
       await context.app.configureDevice({ failsStorageWrites: true });
       await deleteDentistTask(context);
       await context.page.getByText(context.t("common.saveFailed")).waitFor();
+    },
+  },
+  {
+    name: "render-error",
+    async open(context) {
+      const { page, t } = context;
+      await page.getByRole("tablist").waitFor();
+      await page.evaluate(() => {
+        // React logs the error that it catches, which would fail the test.
+        console.error = () => {};
+        Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
+          get() {
+            throw new Error("Intl.DateTimeFormat is disabled by the scene");
+          },
+        });
+      });
+      await openTab(context, "tasks");
+      await page.getByText(t("common.renderError.title")).waitFor();
     },
   },
 ];

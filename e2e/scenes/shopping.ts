@@ -45,6 +45,15 @@ function getAddBar({ page, t }: SceneContext) {
 
 export const scenes: Scene[] = [
   { name: "lists", modes: EVERYDAY_AND_SIMPLE, open: openShopping },
+  {
+    name: "lists-long-and-empty",
+    modes: EVERYDAY_AND_SIMPLE,
+    data: buildData({
+      lists: [longList, finishedList, buildList({ name: "Pharmacy" })],
+      items: [...longTextData.items, ...finishedData.items],
+    }),
+    open: openShopping,
+  },
   { name: "no-lists", modes: EVERYDAY_AND_SIMPLE, data: "empty", open: openShopping },
   { name: "new-list", modes: EVERYDAY_AND_SIMPLE, open: openNewListSheet },
   { name: "list", modes: EVERYDAY_AND_SIMPLE, open: openList },

@@ -31,54 +31,73 @@ export function findSmallControls(page: Page) {
   );
 }
 
-/** Returns a description of each text that leaves the viewport's width, or that an ancestor clips. */
-export function findClippedTexts(page: Page, truncatedTexts: readonly string[] = []) {
-  return page.evaluate(
-    ({ hiddenSelector, ignoredTexts }) => {
-      function findFault(textNode: Node, parent: Element) {
-        const range = document.createRange();
-        range.selectNode(textNode);
-        const text = range.getBoundingClientRect();
-        // A glyph's box may be taller than its line.
-        const verticalTolerance = parseFloat(getComputedStyle(parent).fontSize) / 3;
-        let scrollsX = false;
-        let scrollsY = false;
-        for (let element: Element | null = parent; element; element = element.parentElement) {
-          const { overflowX, overflowY } = getComputedStyle(element);
-          const box = element.getBoundingClientRect();
-          scrollsX ||= /auto|scroll/.test(overflowX);
-          scrollsY ||= /auto|scroll/.test(overflowY);
-          const excessX = Math.max(box.left - text.left, text.right - box.right);
-          const excessY = Math.max(box.top - text.top, text.bottom - box.bottom);
-          if (!scrollsX && overflowX !== "visible" && excessX > 1) {
-            return `is cut by ${Math.round(excessX)} px horizontally`;
-          }
-          if (!scrollsY && overflowY !== "visible" && excessY > verticalTolerance) {
-            return `is cut by ${Math.round(excessY)} px vertically`;
-          }
-        }
-        return undefined;
-      }
-
-      const faults: string[] = [];
+/** Returns the visible text nodes that have a letter or a digit. An icon is a private-use character, so it has none. */
+function getVisibleTextNodes(page: Page, ignoredTexts: readonly string[]) {
+  return page.evaluateHandle(
+    (options) => {
+      const textNodes: Text[] = [];
       const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
       while (walker.nextNode()) {
-        const { parentElement, textContent } = walker.currentNode;
-        // An icon is a private-use character, so it has no letter or digit.
-        if (!parentElement || !textContent || !/[\p{L}\p{N}]/u.test(textContent)) {
-          continue;
+        textNodes.push(walker.currentNode as Text);
+      }
+      return textNodes.filter(
+        ({ data, parentElement }) =>
+          /[\p{L}\p{N}]/u.test(data) &&
+          !options.ignoredTexts.some((ignoredText) => data.includes(ignoredText)) &&
+          parentElement?.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+          !parentElement.closest(`${options.hiddenSelector}, textarea`),
+      );
+    },
+    { hiddenSelector: HIDDEN_SELECTOR, ignoredTexts },
+  );
+}
+
+/** Returns a description of each text that leaves the viewport's width, or that an ancestor clips. */
+export async function findClippedTexts(page: Page, truncatedTexts: readonly string[] = []) {
+  const handle = await getVisibleTextNodes(page, truncatedTexts);
+  return handle.evaluate((textNodes) =>
+    textNodes.flatMap((textNode) => {
+      const range = document.createRange();
+      range.selectNode(textNode);
+      const text = range.getBoundingClientRect();
+      // A glyph's box may be taller than its line.
+      const verticalTolerance = parseFloat(getComputedStyle(textNode.parentElement!).fontSize) / 3;
+      let scrollsX = false;
+      let scrollsY = false;
+      for (let element = textNode.parentElement; element; element = element.parentElement) {
+        const { overflowX, overflowY } = getComputedStyle(element);
+        const box = element.getBoundingClientRect();
+        scrollsX ||= /auto|scroll/.test(overflowX);
+        scrollsY ||= /auto|scroll/.test(overflowY);
+        const excessX = Math.max(box.left - text.left, text.right - box.right);
+        const excessY = Math.max(box.top - text.top, text.bottom - box.bottom);
+        if (!scrollsX && overflowX !== "visible" && excessX > 1) {
+          return [`"${textNode.data}" is cut by ${Math.round(excessX)} px horizontally`];
         }
-        const isShown =
-          parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-          !parentElement.closest(`${hiddenSelector}, textarea`);
-        const fault = isShown && findFault(walker.currentNode, parentElement);
-        if (fault && !ignoredTexts.some((ignoredText) => textContent.includes(ignoredText))) {
-          faults.push(`"${textContent}" ${fault}`);
+        if (!scrollsY && overflowY !== "visible" && excessY > verticalTolerance) {
+          return [`"${textNode.data}" is cut by ${Math.round(excessY)} px vertically`];
         }
       }
-      return faults;
-    },
-    { hiddenSelector: HIDDEN_SELECTOR, ignoredTexts: truncatedTexts },
+      return [];
+    }),
+  );
+}
+
+/** Returns each word that wraps onto a second line, also at a soft hyphen, which Android ignores. */
+export async function findBrokenWords(page: Page, truncatedTexts: readonly string[] = []) {
+  const handle = await getVisibleTextNodes(page, truncatedTexts);
+  return handle.evaluate((textNodes) =>
+    textNodes.flatMap((textNode) => {
+      const getLetterBottom = (offset: number) => {
+        const range = document.createRange();
+        range.setStart(textNode, offset);
+        range.setEnd(textNode, offset + 1);
+        return range.getBoundingClientRect().bottom;
+      };
+      return [...textNode.data.matchAll(/[\p{L}\u00ad]{2,}/gu)]
+        .filter(({ 0: word, index }) => getLetterBottom(index + word.length - 1) > getLetterBottom(index))
+        .map(([word]) => word);
+    }),
   );
 }
 

@@ -34,7 +34,7 @@ export async function expandViewport(page: Page) {
     const { width, height, hiddenHeight } = await page.evaluate(() => {
       const hiddenHeights = [...document.querySelectorAll("#root *, [aria-modal] *")]
         .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
-        .filter((element) => !element.closest("[aria-hidden=true], [inert]"))
+        .filter((element) => !element.closest("[aria-hidden=true], [inert], textarea"))
         .map((element) => element.scrollHeight - element.clientHeight);
       return { width: innerWidth, height: innerHeight, hiddenHeight: Math.max(0, ...hiddenHeights) };
     });
