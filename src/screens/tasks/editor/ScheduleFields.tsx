@@ -19,7 +19,7 @@ import { selectToday } from "../../../store/core/selectors";
 import { selectCurrentDose } from "../../../store/tasks/selectors";
 import { useTheme } from "../../../theme/ThemeContext";
 import { ReminderHint } from "../../reminders/ReminderHint";
-import { describeRepeatRule, formatDueAt } from "../taskTexts";
+import { describeRepeatRule, formatDueAt, formatRepeatLabel } from "../taskTexts";
 import type { TaskDraft } from "./taskDraft";
 
 interface ScheduleFieldsProps {
@@ -37,12 +37,18 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
   const dose = useAppSelector((state) => selectCurrentDose(state, task), shallowEqual);
   const { draft, updateDraft } = form;
   const date = getDate(task.dueAt);
-  const ruleText = describeRepeatRule(i18n, task, today);
+  // The Repeat row already states the whole of a daily rule without an end date.
+  const ruleText =
+    task.repeat === "daily" && !task.repeatUntil ? undefined : describeRepeatRule(i18n, task, today);
   const isDoseAlreadyTaken = task.status === "open" && dose !== undefined && getDate(dose.dueAt) >= date;
 
   // A single weekday follows the date, while several decide it.
   const selectDate = (newDate: LocalDate): void =>
     updateDraft({ date: newDate, weekdays: draft.weekdays.length > 1 ? draft.weekdays : [] });
+  const getRepeatLabel = (repeat: Task["repeat"]): string =>
+    repeat === task.repeat
+      ? formatRepeatLabel(i18n, { ...task, repeatWeekdays: undefined })
+      : t(`tasks.repeats.${repeat}`);
   const shortcuts = [
     { label: t("common.today"), date: today },
     { label: t("common.tomorrow"), date: addDays(today, 1) },
@@ -82,7 +88,7 @@ export function ScheduleFields({ form, task, hasAllDaySwitch }: ScheduleFieldsPr
         <ChoiceRow
           icon="repeat-outline"
           label={t("taskEditor.repeat")}
-          options={REPEATS.map((repeat) => ({ value: repeat, label: t(`tasks.repeats.${repeat}`) }))}
+          options={REPEATS.map((repeat) => ({ value: repeat, label: getRepeatLabel(repeat) }))}
           value={draft.repeat}
           onChange={(repeat) =>
             updateDraft({ repeat, interval: repeat === draft.repeat ? draft.interval : "1" })

@@ -82,6 +82,14 @@ test("a rule with an interval, weekdays and an end date is said in words, and re
   expect(listPendingTimes(services)).toEqual(["2027-01-13T13:00", "2027-01-15T13:00", "2027-01-27T13:00"]);
 });
 
+test("the Repeat row names the interval", async () => {
+  await renderApp({ data: { tasks: [buildTask({ title: "Swim", repeat: "weekly", repeatInterval: 2 })] } });
+
+  await openTask("Swim");
+
+  expect(screen.getByRole("button", { name: "Repeat, Every 2 weeks" })).toBeOnTheScreen();
+});
+
 test("an invalid option is shown even if More options was closed again", async () => {
   await renderApp();
   await startFirstTask("Swim");
