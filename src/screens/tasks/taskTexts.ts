@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMonths,
   countDaysBetween,
   getDate,
   getTime,
@@ -85,7 +86,7 @@ function describePattern(i18n: I18n, rule: RepeatRule): string | undefined {
     return t(`taskEditor.rule.${day > SHORTEST_MONTH_LENGTH ? "onDayOrLast" : "onDay"}`, { every, day });
   }
   // A leap year has every date that a yearly rule can aim for.
-  const anchorDate = addDays(`2000-${date.slice(5, 7)}-01`, day - 1);
+  const anchorDate = addMonths(`2000-${date.slice(5, 7)}-01`, 0, day);
   return t("taskEditor.rule.onDate", { every, date: formatDate(anchorDate, "dayMonth") });
 }
 
