@@ -9,13 +9,13 @@ import { AppText } from "../AppText";
 import { CheckMark } from "../controls/CheckMark";
 import { Touchable } from "../controls/Touchable";
 import { Icon, type IconName } from "../Icon";
+import { LabelAndValue } from "./LabelAndValue";
 
 interface RowTextProps {
   icon?: IconName;
   label: string;
   /** A second line below the label. */
   description?: string;
-  /** Follows the label, and drops below it when both do not fit. */
   value?: string;
   color?: ColorName;
 }
@@ -26,16 +26,7 @@ function RowText({ icon, label, description, value, color }: RowTextProps): Reac
     <>
       {icon && !isStacked && <Icon name={icon} color={color ?? "accent"} />}
       <View style={styles.texts}>
-        <View style={styles.labelAndValue}>
-          <AppText variant="bodyStrong" color={color} style={styles.text}>
-            {label}
-          </AppText>
-          {value !== undefined && (
-            <AppText color="textMuted" style={styles.text}>
-              {value}
-            </AppText>
-          )}
-        </View>
+        <LabelAndValue label={label} labelColor={color} value={value} />
         {description !== undefined && (
           <AppText variant="detail" color="textMuted">
             {description}
@@ -149,13 +140,6 @@ const styles = StyleSheet.create({
   staticRow: { flexDirection: "row", alignItems: "center" },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   texts: { flex: 1 },
-  labelAndValue: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-  },
-  text: { flexShrink: 1 },
   track: { width: 50, padding: 1, marginVertical: -SPACING.xs, borderWidth: 2, borderRadius: RADIUS.round },
   thumb: {
     width: 24,

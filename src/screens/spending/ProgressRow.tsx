@@ -6,6 +6,7 @@ import { Touchable } from "../../components/controls/Touchable";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Icon, type IconName } from "../../components/Icon";
 import { IconBadge } from "../../components/IconBadge";
+import { LabelAndValue } from "../../components/lists/LabelAndValue";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 
@@ -44,14 +45,7 @@ export function ProgressRow({
     >
       {!isStacked && <IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />}
       <View style={styles.content}>
-        <View style={styles.labelAndValue}>
-          <AppText variant="bodyStrong" style={styles.text}>
-            {label}
-          </AppText>
-          <AppText variant="bodyStrong" style={styles.text}>
-            {value}
-          </AppText>
-        </View>
+        <LabelAndValue label={label} value={value} isAmount />
         <ProgressBar fraction={fraction} color={tone} />
         {description !== undefined && (
           <AppText variant="detail" color={tone === "warning" ? "warning" : "textMuted"}>
@@ -67,11 +61,4 @@ export function ProgressRow({
 const styles = StyleSheet.create({
   row: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.md },
   content: { flex: 1, gap: 6 },
-  labelAndValue: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-  },
-  text: { flexShrink: 1 },
 });
