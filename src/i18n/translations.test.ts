@@ -1,6 +1,6 @@
 import { LANGUAGES } from "../domain/settings";
 import { createTranslate } from "./createTranslate";
-import { TRANSLATIONS } from "./translations";
+import { getTranslation } from "./translations";
 
 /** Returns each text or set of plural forms with its dotted key. */
 function listTexts(node, prefix = "") {
@@ -17,7 +17,7 @@ function getPlaceholders(text) {
 
 function getPlaceholdersByKey(language) {
   return Object.fromEntries(
-    listTexts(TRANSLATIONS[language]).map(([key, text]) => [key, getPlaceholders(text)]),
+    listTexts(getTranslation(language)).map(([key, text]) => [key, getPlaceholders(text)]),
   );
 }
 
@@ -26,7 +26,7 @@ test.each(LANGUAGES.slice(1))("%s has the keys and placeholders of English", (la
 });
 
 test("every Polish plural has its few and many forms", () => {
-  const incompletePlurals = listTexts(TRANSLATIONS.pl).filter(
+  const incompletePlurals = listTexts(getTranslation("pl")).filter(
     ([, text]) => typeof text !== "string" && !(text.few && text.many),
   );
 

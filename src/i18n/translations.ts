@@ -10,4 +10,17 @@ import type { Translation } from "./translationTypes";
 
 export type EnglishTranslation = typeof en;
 
-export const TRANSLATIONS: Record<Language, Translation<EnglishTranslation>> = { en, de, fr, es, it, nl, pl };
+// Functions, so that inline requires evaluate only the language in use.
+const TRANSLATION_GETTERS: Record<Language, () => Translation<EnglishTranslation>> = {
+  en: () => en,
+  de: () => de,
+  fr: () => fr,
+  es: () => es,
+  it: () => it,
+  nl: () => nl,
+  pl: () => pl,
+};
+
+export function getTranslation(language: Language): Translation<EnglishTranslation> {
+  return TRANSLATION_GETTERS[language]();
+}
