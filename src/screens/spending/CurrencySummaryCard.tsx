@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Card, DividedRows } from "../../components/layout/Card";
 import { MoneyTotal } from "../../components/money/MoneyTotal";
 import type { YearMonth } from "../../domain/dates";
-import type { ReceiptCategory } from "../../domain/receipts/receipt";
 import type { CurrencySummary } from "../../domain/spending/monthSummary";
 import type { I18n } from "../../i18n/createI18n";
 import { useI18n } from "../../i18n/I18nContext";
@@ -18,17 +18,16 @@ import { PROGRESS_ROW_INSET, ProgressRow } from "./ProgressRow";
 interface CurrencySummaryCardProps {
   summary: CurrencySummary;
   /** The first card has the larger total, and has its chart even with only one bar. */
-  isFirst: boolean;
+  isFirst?: boolean;
   onSelectMonth: (month: YearMonth) => void;
-  onOpenCategory: (category: ReceiptCategory) => void;
 }
 
-export function CurrencySummaryCard({
+export const CurrencySummaryCard = memo(function CurrencySummaryCard({
   summary,
-  isFirst,
+  isFirst = false,
   onSelectMonth,
-  onOpenCategory,
 }: CurrencySummaryCardProps): ReactNode {
+  const navigation = useNavigation();
   const i18n = useI18n();
   const { isStacked } = useTheme();
   const { month, total, previousMonth, categories, chartMonths } = summary;
@@ -57,13 +56,13 @@ export function CurrencySummaryCard({
             label={i18n.t(`receipts.categories.${category}`)}
             value={i18n.formatMoney(categoryTotal)}
             fraction={categoryTotal.amountMinor / Math.max(total.amountMinor, 1)}
-            onPress={() => onOpenCategory(category)}
+            onPress={() => navigation.navigate("ReceiptList", { category, month, currency: total.currency })}
           />
         ))}
       </DividedRows>
     </Card>
   );
-}
+});
 
 function describeChange(
   { total, previousMonth }: CurrencySummary,

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Card } from "../../components/layout/Card";
@@ -20,7 +19,6 @@ import { ProgressRow } from "./ProgressRow";
 import { RecurringBills } from "./RecurringBills";
 
 export function SpendingOverview(): ReactNode {
-  const navigation = useNavigation();
   const showOverlay = useOverlay();
   const i18n = useI18n();
   const { t, formatDate, formatMoney } = i18n;
@@ -30,11 +28,15 @@ export function SpendingOverview(): ReactNode {
   const [otherMonth, setOtherMonth] = useState<YearMonth>();
   const month = otherMonth ?? currentMonth;
   const summaries = useAppSelector((state) => selectMonthSummaries(state, month));
+  // The cards of other currencies are below the first, and render after it is painted.
+  const otherSummaries = useDeferredValue(summaries, []).slice(1);
   const budgetStatus = useAppSelector((state) => selectBudgetStatus(state, month));
   const monthTitle = capitalizeText(formatDate(month, "monthYear"));
 
-  const selectMonth = (newMonth: YearMonth): void =>
-    setOtherMonth(newMonth === currentMonth ? undefined : newMonth);
+  const selectMonth = useCallback(
+    (newMonth: YearMonth) => setOtherMonth(newMonth === currentMonth ? undefined : newMonth),
+    [currentMonth],
+  );
   const editBudget = (): void => void showOverlay(<BudgetSheet budget={budgetStatus?.budget} />);
   const chooseMonth = (): void => {
     showOverlay(
@@ -69,24 +71,18 @@ export function SpendingOverview(): ReactNode {
           />
         </Card>
       )}
-      {summaries.map((summary, index) => (
-        <CurrencySummaryCard
-          key={summary.total.currency}
-          summary={summary}
-          isFirst={index === 0}
-          onSelectMonth={selectMonth}
-          onOpenCategory={(category) =>
-            navigation.navigate("ReceiptList", { category, month, currency: summary.total.currency })
-          }
-        />
-      ))}
-      {summaries.length === 0 && (
+      {summaries[0] ? (
+        <CurrencySummaryCard summary={summaries[0]} isFirst onSelectMonth={selectMonth} />
+      ) : (
         <EmptyState
           illustration="spending"
           title={t("spending.empty.title")}
           message={t("spending.empty.message")}
         />
       )}
+      {otherSummaries.map((summary) => (
+        <CurrencySummaryCard key={summary.total.currency} summary={summary} onSelectMonth={selectMonth} />
+      ))}
       <RecurringBills />
       {!budgetStatus && (
         <Card>
