@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "../components/AppText";
@@ -18,7 +18,6 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors, borderWidth, contentWidth } = useTheme();
-  const { t } = useI18n();
   const maxLabelScale = contentWidth / state.routes.length / LABEL_WIDTH;
 
   return (
@@ -33,41 +32,60 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       }}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { module, icon, selectedIcon } = TAB_APPEARANCE[route.name as keyof TabRoutes];
-          const label = t(`common.modules.${module}`);
-          const isSelected = index === state.index;
-          const color = isSelected ? "primary" : "textMuted";
-          return (
-            <Touchable
-              key={route.key}
-              role={TAB_ROLE}
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
-            >
-              <View
-                style={[
-                  styles.indicator,
-                  { backgroundColor: isSelected ? colors.primaryContainer : colors.surface },
-                ]}
-              >
-                <Icon name={isSelected ? selectedIcon : icon} color={color} />
-              </View>
-              <AppText variant="tab" color={color} maxScale={maxLabelScale}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as keyof TabRoutes}
+            isSelected={index === state.index}
+            maxLabelScale={maxLabelScale}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  maxLabelScale: number;
+}
+
+const Tab = memo(function Tab({ name, isSelected, maxLabelScale, navigation }: TabProps): ReactNode {
+  const { colors } = useTheme();
+  const { t } = useI18n();
+  const { module, icon, selectedIcon } = TAB_APPEARANCE[name];
+  const label = t(`common.modules.${module}`);
+  const color = isSelected ? "primary" : "textMuted";
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View
+        style={[styles.indicator, { backgroundColor: isSelected ? colors.primaryContainer : colors.surface }]}
+      >
+        <Icon name={isSelected ? selectedIcon : icon} color={color} />
+      </View>
+      <AppText variant="tab" color={color} maxScale={maxLabelScale}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row", width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  tabs: {
+    flexDirection: "row",
+    paddingHorizontal: SPACING.xs,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: "center",
+  },
   tab: {
     flexGrow: 1,
     flexDirection: "column",

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -43,12 +43,35 @@ export function ScreenLayout({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const contentStyle = [
+    styles.content,
+    { paddingBottom: footer ? SPACING.xl : FLOATING_CLEARANCE + bottomInset },
+  ];
+  // A scrolling tab has no text field, so it skips the keyboard-aware views, which are slow to mount.
+  const scrollingContent = hasTabBar ? (
+    <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>
+  ) : (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight - bottomInset + ERROR_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      // A field that kept the focus out of view could not be focused again to show its error.
+      onScrollBeginDrag={Keyboard.dismiss}
+      disableScrollOnKeyboardHide
+      contentContainerStyle={contentStyle}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+
   const bottomArea = (
     <>
       <View style={styles.floating}>{floating}</View>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
+        style={[
+          { paddingBottom: bottomInset },
+          footer ? { backgroundColor: colors.background } : styles.emptyFooter,
+        ]}
       >
         {footer && (
           <View style={[styles.footer, { borderTopWidth: borderWidth, borderColor: colors.divider }]}>
@@ -75,32 +98,17 @@ export function ScreenLayout({
       >
         <View style={styles.column}>
           {header}
-          <View style={[styles.fill, { marginBottom: footerHeight }]}>
-            {isList ? (
-              children
-            ) : (
-              <KeyboardAwareScrollView
-                bottomOffset={footerHeight - bottomInset + ERROR_CLEARANCE}
-                keyboardShouldPersistTaps="handled"
-                // A field that kept the focus out of view could not be focused again to show its error.
-                onScrollBeginDrag={Keyboard.dismiss}
-                disableScrollOnKeyboardHide
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: footer ? SPACING.xl : FLOATING_CLEARANCE },
-                ]}
-              >
-                {children}
-              </KeyboardAwareScrollView>
-            )}
+          {/* Without a footer, the content scrolls under the home bar. */}
+          <View style={[styles.fill, { marginBottom: footer ? footerHeight : 0 }]}>
+            {isList ? children : scrollingContent}
           </View>
-          <KeyboardStickyView
-            enabled={!isList && !hasTabBar}
-            offset={{ opened: bottomInset }}
-            style={styles.bottomArea}
-          >
-            {bottomArea}
-          </KeyboardStickyView>
+          {hasTabBar ? (
+            <View style={styles.bottomArea}>{bottomArea}</View>
+          ) : (
+            <KeyboardStickyView enabled={!isList} offset={{ opened: bottomInset }} style={styles.bottomArea}>
+              {bottomArea}
+            </KeyboardStickyView>
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -118,5 +126,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     pointerEvents: "box-none",
   },
+  emptyFooter: { pointerEvents: "none" },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
