@@ -1,12 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode, type Ref } from "react";
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { memo, useCallback, useDeferredValue, useMemo, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../theme/ThemeContext";
-import { RADIUS, SPACING } from "../../theme/tokens";
-import { RowDivider } from "../layout/Card";
+import { SPACING } from "../../theme/tokens";
 import { FLOATING_CLEARANCE } from "../layout/ScreenLayout";
 import { SectionLabel, type SectionLabelProps } from "../layout/SectionLabel";
+import { GroupedListCell } from "./GroupedListCell";
 
 export interface ListSection<Item> {
   key: string;
@@ -23,7 +24,7 @@ interface GroupedListProps<Item> extends Pick<
 > {
   /** Memoise it. A section with no items is left out. */
   sections: readonly ListSection<Item>[];
-  /** Return a memoised row: this runs for every mounted row whenever `sections` changes. */
+  /** Memoise it: a new function renders every mounted row again. */
   renderItem: (item: Item) => ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
@@ -38,6 +39,10 @@ function isSection<Item extends { id: string }>(entry: ListEntry<Item>): entry i
   return !("id" in entry);
 }
 
+function isItem<Item extends { id: string }>(entry: ListEntry<Item> | undefined): boolean {
+  return entry !== undefined && !isSection(entry);
+}
+
 function getEntryKey<Item extends { id: string }>(entry: ListEntry<Item>): string {
   return isSection(entry) ? entry.key : entry.id;
 }
@@ -48,9 +53,9 @@ function getEntryType<Item extends { id: string }>(entry: ListEntry<Item>): stri
 
 // By default FlashList keeps the visible rows at their position, which hides a row that is inserted at the top.
 const SCROLL_ANCHOR_DISABLED = { disabled: true };
+const DRAW_DISTANCE = 250;
 
-/** The virtualised list of every screen: labelled sections, each drawn as a card of rows. */
-export function GroupedList<Item extends { id: string }>({
+function List<Item extends { id: string }>({
   sections,
   renderItem,
   header,
@@ -61,7 +66,6 @@ export function GroupedList<Item extends { id: string }>({
   ref,
   ...listProps
 }: GroupedListProps<Item>): ReactNode {
-  const { colors, borderWidth } = useTheme();
   const entries = useMemo(
     () =>
       ([] as ListEntry<Item>[]).concat(
@@ -72,43 +76,37 @@ export function GroupedList<Item extends { id: string }>({
     [sections],
   );
 
-  const isCardEdge = (neighbourIndex: number): boolean => {
-    const neighbour = entries[neighbourIndex];
-    return hasSeparateCards || !neighbour || isSection(neighbour);
+  const hasLargeText = useTheme().textScale > 1;
+  const bottomInset = useSafeAreaInsets().bottom;
+  const contentStyle = {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: FLOATING_CLEARANCE + bottomInset,
   };
+  // The rows beyond the screen mount after the visible ones are painted.
+  const drawDistance = useDeferredValue(entries.length > 0 ? DRAW_DISTANCE : 0, 0);
 
-  const renderEntry = ({ item: entry, index }: { item: ListEntry<Item>; index: number }): ReactElement => {
-    if (isSection(entry)) {
+  const renderEntry = useCallback<ListRenderItem<ListEntry<Item>>>(
+    ({ item: entry, index }) => {
+      if (isSection(entry)) {
+        return (
+          <View style={entry.label ? styles.label : styles.unlabelledSection}>
+            {entry.label && <SectionLabel {...entry.label} />}
+          </View>
+        );
+      }
       return (
-        <View style={entry.label ? styles.label : styles.unlabelledSection}>
-          {entry.label && <SectionLabel {...entry.label} />}
-        </View>
+        <GroupedListCell
+          item={entry}
+          renderItem={renderItem}
+          isFirst={hasSeparateCards || !isItem(entries[index - 1])}
+          isLast={hasSeparateCards || !isItem(entries[index + 1])}
+          dividerInset={dividerInset}
+        />
       );
-    }
-    const isFirst = isCardEdge(index - 1);
-    const isLast = isCardEdge(index + 1);
-    return (
-      <View
-        style={[
-          styles.cell,
-          {
-            borderLeftWidth: borderWidth,
-            borderRightWidth: borderWidth,
-            // Android draws no children in a clipping view whose border width was removed, so it is 0 instead.
-            borderTopWidth: isFirst ? borderWidth : 0,
-            borderBottomWidth: isLast ? borderWidth : 0,
-            borderColor: colors.divider,
-            backgroundColor: colors.surface,
-          },
-          isFirst && styles.firstCell,
-          isLast && styles.lastCell,
-        ]}
-      >
-        {!isFirst && <RowDivider inset={dividerInset} />}
-        {renderItem(entry)}
-      </View>
-    );
-  };
+    },
+    [dividerInset, entries, hasSeparateCards, renderItem],
+  );
 
   return (
     <FlashList
@@ -117,27 +115,28 @@ export function GroupedList<Item extends { id: string }>({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      drawDistance={drawDistance}
+      ListHeaderComponent={
+        <View style={[styles.header, hasLargeText && Boolean(header) && styles.spaciousHeader]}>
+          {header}
+        </View>
+      }
       ListEmptyComponent={<>{empty}</>}
       maintainVisibleContentPosition={maintainVisibleContentPosition}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...listProps}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={contentStyle}
     />
   );
 }
 
+/** The virtualised list of every screen: labelled sections, each drawn as a card of rows. */
+export const GroupedList = memo(List) as typeof List;
+
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_CLEARANCE },
   header: { gap: SPACING.sm },
+  spaciousHeader: { paddingBottom: SPACING.xs },
   label: { minHeight: 40, justifyContent: "center", paddingVertical: SPACING.xs },
   unlabelledSection: { height: SPACING.sm },
-  cell: { overflow: "hidden" },
-  firstCell: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastCell: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-    marginBottom: SPACING.sm,
-  },
 });

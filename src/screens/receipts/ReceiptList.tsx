@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -42,6 +42,10 @@ export function ReceiptList({ initialFilter = {} }: { initialFilter?: ReceiptFil
     () => createMonthSections(matches, defaultCurrency, i18n),
     [defaultCurrency, i18n, matches],
   );
+  const renderReceipt = useCallback(
+    (receipt: Receipt) => <ReceiptRow receipt={receipt} today={today} onPress={openReceipt} />,
+    [openReceipt, today],
+  );
 
   const showAll = (): void => {
     setFilter({});
@@ -69,7 +73,7 @@ export function ReceiptList({ initialFilter = {} }: { initialFilter?: ReceiptFil
     <GroupedList
       sections={sections}
       dividerInset={isStacked ? SPACING.lg : RECEIPT_ROW_INSET}
-      renderItem={(receipt) => <ReceiptRow receipt={receipt} today={today} onPress={openReceipt} />}
+      renderItem={renderReceipt}
       header={hasReceipts && header}
       empty={
         hasReceipts ? (

@@ -9,32 +9,30 @@ import { useOpenReceipt } from "../receipts/useReceiptNavigation";
 import { ListSummary } from "../shopping/ListSummary";
 import { CompletedRow } from "../tasks/CompletedRow";
 import { TaskRow } from "../tasks/TaskRow";
+import type { FreezeList } from "../tasks/useFrozenList";
 import { ItemResultRow } from "./ItemResultRow";
 import type { SearchResult } from "./searchResult";
 
 interface SearchResultRowProps {
   result: SearchResult;
-  /** `toggledIds` and `onToggle` connect a task's row to the `useFrozenList` of the results. */
-  toggledIds: readonly string[];
-  onToggle: (id: string) => void;
+  freezeList: FreezeList;
 }
 
 /** Shows each record with the memoised row of its own module. */
-export function SearchResultRow({ result, toggledIds, onToggle }: SearchResultRowProps): ReactNode {
+export function SearchResultRow({ result, freezeList }: SearchResultRowProps): ReactNode {
   const today = useAppSelector(selectToday);
   const openReceipt = useOpenReceipt();
   switch (result.collection) {
     case "tasks": {
       const task = result.record;
-      const toggleProps = { isToggled: toggledIds.includes(task.id), onToggle };
       return task.status === "open" ? (
-        <TaskRow task={task} {...toggleProps} />
+        <TaskRow task={task} freezeList={freezeList} />
       ) : (
         <CompletedRow
           id={task.id}
           task={task}
           completedAt={task.completedAt ?? task.updatedAt}
-          {...toggleProps}
+          freezeList={freezeList}
         />
       );
     }

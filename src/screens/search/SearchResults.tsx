@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useMemo, useRef, type ReactNode } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
@@ -26,13 +26,17 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   const hasDocuments = useAppSelector((state) => isModuleVisible(selectMode(state), "documents"));
   const areDocumentsLocked = useAppSelector(selectAreDocumentsLocked);
   const records = useAppSelector(selectSearchableRecords, shallowEqual);
-  const { shownValue: shownRecords, toggledIds, markToggled } = useFrozenList(records);
+  const { shownValue: shownRecords, freezeList } = useFrozenList(records);
   const matches = useMemo(() => searchRecords(shownRecords, query), [query, shownRecords]);
   const hasQuery = query !== "";
   const hasUnlockRow = hasQuery && hasDocuments && areDocumentsLocked;
   const sections = useResultSections(matches, query, hasUnlockRow);
   const matchCount = Object.values(matches).reduce((count, found) => count + found.length, 0);
   const listRef = useRef<FlashListRef<ListEntry<SearchResult>>>(null);
+  const renderResult = useCallback(
+    (result: SearchResult) => <SearchResultRow result={result} freezeList={freezeList} />,
+    [freezeList],
+  );
 
   useAnnouncement(hasQuery ? t("search.resultCount", { count: matchCount }) : undefined);
   useEffect(() => listRef.current?.scrollToTop(), [query]);
@@ -44,9 +48,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
     <GroupedList
       ref={listRef}
       sections={sections}
-      renderItem={(result) => (
-        <SearchResultRow result={result} toggledIds={toggledIds} onToggle={markToggled} />
-      )}
+      renderItem={renderResult}
       dividerInset={SPACING.lg}
       keyboardDismissMode="interactive"
       header={

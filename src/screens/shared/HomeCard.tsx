@@ -18,11 +18,21 @@ interface HomeCardProps {
   onOpen: () => void;
   /** Shown in place of `children` while the module has nothing to show. */
   emptyPrompt?: UserAction;
+  /** Shown above `emptyPrompt`. */
+  emptyContent?: ReactNode;
   children?: ReactNode;
 }
 
-export function HomeCard({ icon, title, status, onOpen, emptyPrompt, children }: HomeCardProps): ReactNode {
-  const { isSimple } = useTheme();
+export function HomeCard({
+  icon,
+  title,
+  status,
+  onOpen,
+  emptyPrompt,
+  emptyContent,
+  children,
+}: HomeCardProps): ReactNode {
+  const { isSimple, isStacked } = useTheme();
   return (
     <Card style={styles.card}>
       <Touchable
@@ -31,7 +41,7 @@ export function HomeCard({ icon, title, status, onOpen, emptyPrompt, children }:
         onPress={onOpen}
         style={styles.header}
       >
-        {!isSimple && <Icon name={icon} size={20} color="accent" />}
+        {!isSimple && !isStacked && <Icon name={icon} size={20} color="accent" />}
         <View style={styles.titleAndStatus}>
           <AppText variant="cardTitle" style={styles.title}>
             {title}
@@ -44,7 +54,14 @@ export function HomeCard({ icon, title, status, onOpen, emptyPrompt, children }:
         </View>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Touchable>
-      {emptyPrompt ? <Button variant="tonal" icon="add" {...emptyPrompt} style={styles.prompt} /> : children}
+      {emptyPrompt ? (
+        <>
+          {emptyContent}
+          <Button variant="tonal" icon="add" {...emptyPrompt} style={styles.prompt} />
+        </>
+      ) : (
+        children
+      )}
     </Card>
   );
 }

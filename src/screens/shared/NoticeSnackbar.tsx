@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import type { UserAction } from "../../components/controls/Button";
 import { Snackbar } from "../../components/feedback/Snackbar";
@@ -13,10 +13,12 @@ import { commitWithUndo } from "../../store/core/thunks";
 export function NoticeSnackbar(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useI18n();
-  const { content, sequenceNumber } = useAppSelector((state) => state.notice);
+  const notice = useAppSelector((state) => state.notice);
+  // It appears after the paint of the change that it reports, and disappears at once.
+  const { content, sequenceNumber } = useDeferredValue(notice);
   const isPersistent = useIsNoticePersistent();
   const isFocused = useIsFocused();
-  if (!content || !isFocused) {
+  if (!notice.content || !content || !isFocused) {
     return null;
   }
 

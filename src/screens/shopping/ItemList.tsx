@@ -59,6 +59,11 @@ export function ItemList({ listId, header, scrollRequest }: ItemListProps): Reac
     [deleteRecords, showOverlay],
   );
 
+  const renderItem = useCallback(
+    (item: ShoppingItem) => <ItemRow item={item} onToggle={handleToggle} onEdit={handleEdit} />,
+    [handleEdit, handleToggle],
+  );
+
   const scrollToTarget = (animated: boolean): void => {
     const item = scrollRequest && items.find(scrollRequest.isTarget);
     if (item) {
@@ -81,7 +86,7 @@ export function ItemList({ listId, header, scrollRequest }: ItemListProps): Reac
     <GroupedList
       ref={listRef}
       sections={sections}
-      renderItem={(item) => <ItemRow item={item} onToggle={handleToggle} onEdit={handleEdit} />}
+      renderItem={renderItem}
       header={header}
       empty={
         <EmptyState

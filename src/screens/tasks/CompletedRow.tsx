@@ -12,11 +12,10 @@ import { selectLatestCompletions } from "../../store/tasks/selectors";
 import type { TaskDetail } from "./TaskDetails";
 import { TaskRowLayout } from "./TaskRowLayout";
 import { formatDueAt } from "./taskTexts";
+import { useToggledRow, type FreezeList } from "./useFrozenList";
 
 interface CompletedRowProps extends CompletedEntry {
-  /** `isToggled` and `onToggle` connect the row to the `useFrozenList` of its list. */
-  isToggled: boolean;
-  onToggle: (id: string) => void;
+  freezeList: FreezeList;
 }
 
 /** A done task, or a completion. Of a task's completions, only the latest can be reopened. */
@@ -25,14 +24,14 @@ export const CompletedRow = memo(function CompletedRow({
   task,
   completion,
   completedAt,
-  isToggled,
-  onToggle,
+  freezeList,
 }: CompletedRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const i18n = useI18n();
   const { t, formatNearDate } = i18n;
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
+  const { isToggled, markToggled } = useToggledRow(id, freezeList);
   const canReopen = useAppSelector(
     (state) => !completion || selectLatestCompletions(state).get(task.id) === completion,
   );
@@ -50,7 +49,7 @@ export const CompletedRow = memo(function CompletedRow({
     label: t("tasks.actions.reopen"),
     icon: "arrow-undo-outline",
     onPress: () => {
-      onToggle(id);
+      markToggled();
       void dispatch(reopenTask(task.id, completion?.id));
     },
   };

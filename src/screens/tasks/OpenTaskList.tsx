@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 
 import { GroupedList, type ListSection } from "../../components/lists/GroupedList";
 import { TASK_GROUPS } from "../../domain/tasks/grouping";
@@ -16,7 +16,7 @@ export function OpenTaskList({ header, empty }: { header: ReactNode; empty: Reac
   const { t, formatNumber } = useI18n();
   const { isSimple } = useTheme();
   const dividerInset = useTaskDividerInset();
-  const { shownValue: groups, toggledIds, markToggled } = useFrozenList(useAppSelector(selectTaskGroups));
+  const { shownValue: groups, freezeList } = useFrozenList(useAppSelector(selectTaskGroups));
 
   const sections = useMemo(
     () =>
@@ -36,6 +36,10 @@ export function OpenTaskList({ header, empty }: { header: ReactNode; empty: Reac
       }),
     [formatNumber, groups, isSimple, t],
   );
+  const renderTask = useCallback(
+    (task: Task) => <TaskRow task={task} freezeList={freezeList} isUnderDayHeading />,
+    [freezeList],
+  );
 
   return (
     <GroupedList
@@ -43,14 +47,7 @@ export function OpenTaskList({ header, empty }: { header: ReactNode; empty: Reac
       header={header}
       empty={empty}
       dividerInset={dividerInset}
-      renderItem={(task) => (
-        <TaskRow
-          task={task}
-          isToggled={toggledIds.includes(task.id)}
-          onToggle={markToggled}
-          isUnderDayHeading
-        />
-      )}
+      renderItem={renderTask}
     />
   );
 }

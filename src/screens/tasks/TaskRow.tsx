@@ -13,15 +13,13 @@ import { useServices } from "../../services/ServicesContext";
 import { completeTask } from "../../store/tasks/completionThunks";
 import { useTheme } from "../../theme/ThemeContext";
 import { TaskRowLayout } from "./TaskRowLayout";
-import { LIST_FREEZE_MS } from "./useFrozenList";
+import { LIST_FREEZE_MS, useToggledRow, type FreezeList } from "./useFrozenList";
 import { usePostponeActions } from "./usePostponeActions";
 import { useTaskDetails } from "./useTaskDetails";
 
 interface TaskRowProps {
   task: Task;
-  /** `isToggled` and `onToggle` connect the row to the `useFrozenList` of its list. */
-  isToggled: boolean;
-  onToggle: (id: string) => void;
+  freezeList: FreezeList;
   /** Leaves out "Today" and "Tomorrow". */
   isUnderDayHeading?: boolean;
 }
@@ -29,8 +27,7 @@ interface TaskRowProps {
 /** An open task. Simple mode has no gestures, which unsteady hands would trigger by accident. */
 export const TaskRow = memo(function TaskRow({
   task,
-  isToggled,
-  onToggle,
+  freezeList,
   isUnderDayHeading = false,
 }: TaskRowProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -41,13 +38,14 @@ export const TaskRow = memo(function TaskRow({
   const deleteRecords = useDeleteRecords();
   const details = useTaskDetails(task, isUnderDayHeading);
   const postponeActions = usePostponeActions(task);
+  const { isToggled, markToggled } = useToggledRow(task.id, freezeList);
 
   const doneAction: IconAction = {
     label: t("tasks.actions.done"),
     icon: "checkmark",
     onPress: () => {
       haptics.playLightImpact();
-      onToggle(task.id);
+      markToggled();
       void dispatch(completeTask({ taskId: task.id, dueAt: task.dueAt }));
     },
   };

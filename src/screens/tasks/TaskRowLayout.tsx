@@ -89,7 +89,7 @@ export function TaskRowLayout({
           aria-checked={isChecked}
           onPress={toggle.onPress}
           disabled={isDisabled}
-          style={styles.checkbox}
+          style={[styles.checkbox, isStacked && styles.stackedCheckbox]}
         >
           <CheckMark isChecked={isChecked} />
         </Touchable>
@@ -106,6 +106,8 @@ export function TaskRowLayout({
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   checkbox: { width: CHECKBOX_WIDTH, alignItems: "center", justifyContent: "center" },
+  // A title of many lines would put a centred checkbox out of view.
+  stackedCheckbox: { alignItems: "flex-start", paddingTop: SPACING.md },
   fill: { flex: 1 },
   text: { gap: SPACING.md, paddingRight: SPACING.lg, paddingVertical: 10 },
   simpleRow: { flexDirection: "row", alignItems: "center" },

@@ -17,6 +17,7 @@ import {
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { HomeCard } from "../shared/HomeCard";
+import { NoTasksMessage } from "./NoTasksMessage";
 import { TaskRow } from "./TaskRow";
 import { TaskRowLayout, useTaskDividerInset } from "./TaskRowLayout";
 import { formatTimeOfDay } from "./taskTexts";
@@ -48,7 +49,7 @@ function NextTasksCard(): ReactNode {
   const cardProps = useCardProps();
   const dividerInset = useTaskDividerInset();
   const hasTasks = useAppSelector(selectHasTasks);
-  const { shownValue: tasks, toggledIds, markToggled } = useFrozenList(useAppSelector(selectNextTasks));
+  const { shownValue: tasks, freezeList } = useFrozenList(useAppSelector(selectNextTasks));
   const emptyPrompt = {
     label: t(hasTasks ? "tasks.card.addAnother" : "tasks.addFirst"),
     onPress: () => navigation.navigate("TaskEditor"),
@@ -59,15 +60,11 @@ function NextTasksCard(): ReactNode {
       {...cardProps}
       title={t("tasks.card.title")}
       emptyPrompt={tasks.length === 0 ? emptyPrompt : undefined}
+      emptyContent={<NoTasksMessage state={hasTasks ? "allDone" : "empty"} />}
     >
       <DividedRows inset={dividerInset}>
         {tasks.map((task) => (
-          <TaskRow
-            key={task.id}
-            task={task}
-            isToggled={toggledIds.includes(task.id)}
-            onToggle={markToggled}
-          />
+          <TaskRow key={task.id} task={task} freezeList={freezeList} />
         ))}
       </DividedRows>
     </HomeCard>
@@ -77,7 +74,7 @@ function NextTasksCard(): ReactNode {
 function TodayCard(): ReactNode {
   const { t } = useI18n();
   const cardProps = useCardProps();
-  const { shownValue, toggledIds, markToggled } = useFrozenList(useAppSelector(selectTodayEntries));
+  const { shownValue, freezeList } = useFrozenList(useAppSelector(selectTodayEntries));
   const { entries, omittedCount } = shownValue;
 
   return (
@@ -88,13 +85,7 @@ function TodayCard(): ReactNode {
           isTaken ? (
             <TakenDoseRow key={task.id} task={task} dueAt={dueAt} />
           ) : (
-            <TaskRow
-              key={task.id}
-              task={task}
-              isToggled={toggledIds.includes(task.id)}
-              onToggle={markToggled}
-              isUnderDayHeading
-            />
+            <TaskRow key={task.id} task={task} freezeList={freezeList} isUnderDayHeading />
           ),
         )}
         {omittedCount > 0 && (

@@ -57,6 +57,23 @@ test("a double tap completes one occurrence", async () => {
   expect((await readStoredData(services)).completions).toHaveLength(1);
 });
 
+test("tasks that are completed in quick succession all stay checked", async () => {
+  await renderTasksTab([{ title: "Dentist" }, { title: "Bins" }]);
+
+  await pressControl("checkbox", "Dentist");
+  await pressControl("checkbox", "Bins");
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
+});
+
+test("the next occurrence of a completed task is not checked", async () => {
+  await renderTasksTab([{ title: "Stretch", repeat: "daily" }]);
+
+  await toggleTask("Stretch");
+
+  expect(screen.getByRole("checkbox", { name: "Stretch" })).not.toBeChecked();
+});
+
 test("a completed task can be reopened from the Completed filter", async () => {
   await renderTasksTab([{ title: "Dentist" }]);
   await toggleTask("Dentist");

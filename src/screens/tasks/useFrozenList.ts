@@ -6,20 +6,22 @@ import { useTheme } from "../../theme/ThemeContext";
 export const LIST_FREEZE_MS = 600;
 const SIMPLE_LIST_FREEZE_MS = 1500;
 
+/** Each call restarts the timeout. `onUnfreeze` runs when it ends. */
+export type FreezeList = (onUnfreeze?: () => void) => void;
+
 interface FrozenList<Value> {
   /** `value` as it was before the press while the list is frozen, and `value` itself otherwise. */
   shownValue: Value;
-  toggledIds: readonly string[];
-  markToggled: (id: string) => void;
+  freezeList: FreezeList;
 }
 
 /**
- * Keeps returning the previous `value` for a short time after `markToggled`, while the change is being stored.
+ * Keeps returning the previous `value` for a short time after `freezeList`, while the change is being stored.
  * The check mark stays visible, and the second press of a double tap hits neither the next row nor the next occurrence.
  */
 export function useFrozenList<Value>(value: Value): FrozenList<Value> {
   const { isSimple } = useTheme();
-  const [snapshot, setSnapshot] = useState<{ value: Value; ids: readonly string[] }>();
+  const [snapshot, setSnapshot] = useState<{ value: Value; callbacks: Parameters<FreezeList>[0][] }>();
   const renderedValue = useRef(value);
 
   useEffect(() => {
@@ -30,14 +32,37 @@ export function useFrozenList<Value>(value: Value): FrozenList<Value> {
     if (!snapshot) {
       return undefined;
     }
-    const timer = setTimeout(() => setSnapshot(undefined), isSimple ? SIMPLE_LIST_FREEZE_MS : LIST_FREEZE_MS);
+    const unfreezeList = (): void => {
+      setSnapshot(undefined);
+      snapshot.callbacks.forEach((onUnfreeze) => onUnfreeze?.());
+    };
+    const timer = setTimeout(unfreezeList, isSimple ? SIMPLE_LIST_FREEZE_MS : LIST_FREEZE_MS);
     return () => clearTimeout(timer);
   }, [snapshot, isSimple]);
 
-  const markToggled = useCallback((id: string) => {
-    const initialSnapshot = { value: renderedValue.current, ids: [] };
-    setSnapshot((current = initialSnapshot) => ({ value: current.value, ids: [...current.ids, id] }));
+  const freezeList = useCallback<FreezeList>((onUnfreeze) => {
+    const initialSnapshot = { value: renderedValue.current, callbacks: [] };
+    setSnapshot((current = initialSnapshot) => ({
+      ...current,
+      callbacks: [...current.callbacks, onUnfreeze],
+    }));
   }, []);
 
-  return { shownValue: snapshot ? snapshot.value : value, toggledIds: snapshot?.ids ?? [], markToggled };
+  return { shownValue: snapshot ? snapshot.value : value, freezeList };
+}
+
+/** Whether the row of `id` was toggled during its list's freeze. It is the row's state, so a press renders no other row. */
+export function useToggledRow(
+  id: string,
+  freezeList: FreezeList,
+): { isToggled: boolean; markToggled: () => void } {
+  // An id, because a list may reuse the row for another record.
+  const [toggledId, setToggledId] = useState<string>();
+  return {
+    isToggled: toggledId === id,
+    markToggled: () => {
+      setToggledId(id);
+      freezeList(() => setToggledId(undefined));
+    },
+  };
 }

@@ -31,7 +31,7 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
   const latestCompletion = useAppSelector((state) => selectLatestCompletion(state, task.id));
   const doseDetail = useDoseDetail(task);
   // The second press of a double tap must meet the same occurrence as the first.
-  const { shownValue: shownTask, markToggled } = useFrozenList(task);
+  const { shownValue: shownTask, freezeList } = useFrozenList(task);
   const postponeActions = usePostponeActions(shownTask);
 
   const doneAction: TaskAction = {
@@ -59,7 +59,7 @@ export function OccurrenceActions({ task, isDirty, closeAfter }: OccurrenceActio
         <View style={styles.actions}>
           {actions.map(({ onPress, ...action }) => {
             const runAction = (): void => {
-              markToggled(task.id);
+              freezeList();
               closeAfter(onPress());
             };
             return (
