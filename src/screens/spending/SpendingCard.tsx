@@ -48,7 +48,7 @@ export function SpendingCard(): ReactNode {
   return (
     <HomeCard
       icon="stats-chart-outline"
-      title={capitalizeText(formatDate(month, "month"))}
+      title={hasSpending ? capitalizeText(formatDate(month, "month")) : t("common.modules.spending")}
       onOpen={openSpending}
       emptyPrompt={hasSpending ? undefined : addPrompt}
     >
