@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressControl, renderApp, restartApp, typeText } from "../../../test/renderApp";
+import {
+  advanceTimers,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from "../../../test/renderApp";
 import { readStoredData } from "../../../test/storedData";
 
 async function openContactStep() {
@@ -35,6 +42,15 @@ test("a chosen language applies at once", async () => {
   await pressControl("radio", "Deutsch");
 
   expect(screen.getByRole("heading", { name: "Willkommen bei Nidelo" })).toBeOnTheScreen();
+});
+
+test("a step moves the screen reader's focus to its question", async () => {
+  const { screenReader } = await renderApp({ data: "none" });
+
+  await pressButton("Continue");
+  await advanceTimers(300);
+
+  expect(screenReader.focusedViews).toMatchObject([{ props: { children: "What should we help you with?" } }]);
 });
 
 test("Simple mode stores the emergency contact", async () => {

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from "react";
 
 import { Button } from "../../components/controls/Button";
 import { Hint } from "../../components/feedback/Hint";
-import { useAnnouncement } from "../../components/feedback/useAnnouncement";
 import { Card } from "../../components/layout/Card";
 import { CurrencyList } from "../../components/money/CurrencyList";
 import { useBackButton } from "../../components/overlays/useBackButton";
@@ -43,7 +42,6 @@ export function FirstRunScreen(): ReactNode {
   const goForward = (): void => (isLastStep ? void contactForm.submit() : setStepIndex(stepIndex + 1));
   const goBack = (): void => setStepIndex(stepIndex - 1);
   useBackButton(stepIndex > 0 ? goBack : undefined);
-  useAnnouncement(t(`onboarding.${step}.title`));
 
   const stepHeader = (
     <StepHeader

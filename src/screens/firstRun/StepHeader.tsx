@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/controls/IconButton";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
-import { ScreenTitle } from "../../components/layout/Headers";
+import { useScreenReaderFocus } from "../../components/overlays/useScreenReaderFocus";
 import { useI18n } from "../../i18n/I18nContext";
 import { SPACING } from "../../theme/tokens";
 
@@ -19,6 +19,7 @@ interface StepHeaderProps {
 /** Part of the scrolling content, to leave room for a field above the keyboard on a small phone. */
 export function StepHeader({ title, message, stepNumber, stepCount, onBack }: StepHeaderProps): ReactNode {
   const { t } = useI18n();
+  const titleRef = useScreenReaderFocus(title);
   return (
     <View style={styles.header}>
       <View style={styles.progress}>
@@ -30,7 +31,9 @@ export function StepHeader({ title, message, stepNumber, stepCount, onBack }: St
         </View>
         <ProgressBar fraction={stepNumber / stepCount} />
       </View>
-      <ScreenTitle>{title}</ScreenTitle>
+      <AppText ref={titleRef} accessible role="heading" variant="title">
+        {title}
+      </AppText>
       <AppText color="textMuted">{message}</AppText>
     </View>
   );

@@ -1,18 +1,26 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
+import { useAnnouncement } from "../../components/feedback/useAnnouncement";
 import { Logo } from "../../components/Logo";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
 import { RADIUS, SPACING } from "../../theme/tokens";
 
+/** In a shorter window, the large logo would push the languages out of view. */
+const MIN_SPACIOUS_HEIGHT = 760;
+
 export function WelcomeHeader(): ReactNode {
   const { t } = useI18n();
   const { colors, isStacked } = useTheme();
+  const { height } = useWindowDimensions();
+  const isCompact = isStacked || height < MIN_SPACIOUS_HEIGHT;
+  const title = t("onboarding.language.title");
+  useAnnouncement(title);
   return (
-    <View style={[styles.header, !isStacked && styles.spacious]}>
-      {isStacked ? (
+    <View style={[styles.header, !isCompact && styles.spacious]}>
+      {isCompact ? (
         <Logo size={56} />
       ) : (
         <View style={[styles.logoDisc, { backgroundColor: colors.primaryContainer }]}>
@@ -20,7 +28,7 @@ export function WelcomeHeader(): ReactNode {
         </View>
       )}
       <AppText role="heading" variant="title" style={styles.text}>
-        {t("onboarding.language.title")}
+        {title}
       </AppText>
       <AppText color="textMuted" style={styles.text}>
         {t("onboarding.language.message")}
