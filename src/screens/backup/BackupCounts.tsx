@@ -55,8 +55,14 @@ function CountLine({ icon, text }: { icon: IconName; text: string }): ReactNode 
 
 const styles = StyleSheet.create({
   // The second column drops below the first when both do not fit.
-  card: { flexDirection: "row", flexWrap: "wrap", padding: SPACING.sm },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   column: { flexGrow: 1, maxWidth: "100%" },
-  count: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.sm },
+  count: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingVertical: 6 },
   text: { flexShrink: 1 },
 });

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Chip, ChipGroup } from "../../components/controls/Chip";
+import { Chip } from "../../components/controls/Chip";
 import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/SectionLabel";
 import { ChoiceRow } from "../../components/overlays/ChoiceSheet";
 import { DOCUMENT_TYPES, type DocumentType } from "../../domain/documents/document";
 import { useI18n } from "../../i18n/I18nContext";
 import { useTheme } from "../../theme/ThemeContext";
+import { SPACING } from "../../theme/tokens";
 import { DOCUMENT_TYPE_ICONS } from "./documentAppearance";
 
 interface DocumentTypeFieldProps {
@@ -41,17 +43,19 @@ export function DocumentTypeField({ value, onChange, isNewDocument }: DocumentTy
   }
   return (
     <Section title={label}>
-      <ChipGroup radioGroupLabel={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map(({ value: type, ...text }) => (
-          <Chip
-            key={type}
-            {...text}
-            role="radio"
-            isSelected={type === value}
-            onPress={() => onChange(type)}
-          />
+          <View key={type} style={styles.cell}>
+            <Chip {...text} role="radio" isSelected={type === value} onPress={() => onChange(type)} />
+          </View>
         ))}
-      </ChipGroup>
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
+  // A minimum, so that a long label widens its cell and is not broken.
+  cell: { minWidth: "50%", maxWidth: "100%", paddingHorizontal: SPACING.xs },
+});

@@ -19,7 +19,7 @@ export function DocumentsHomeCard(): ReactNode {
   const { t } = useI18n();
   const openEditor = useOpenDocumentEditor();
   const hasDocuments = useAppSelector(selectHasDocuments);
-  const isCovered = useAppSelector(selectAreDocumentsLocked);
+  const isLocked = useAppSelector(selectAreDocumentsLocked);
   const openDocumentsTab = (): void => navigation.navigate("Tabs", { screen: "Documents" });
 
   return (
@@ -31,7 +31,7 @@ export function DocumentsHomeCard(): ReactNode {
         hasDocuments ? undefined : { label: t("documents.empty.action"), onPress: () => openEditor() }
       }
     >
-      {isCovered ? <UnlockRow /> : <ExpiringDocuments onShowAll={openDocumentsTab} />}
+      {isLocked ? <UnlockRow /> : <ExpiringDocuments onShowAll={openDocumentsTab} />}
     </HomeCard>
   );
 }

@@ -16,11 +16,11 @@ export function DocumentsScreen(): ReactNode {
   const { t } = useI18n();
   const openEditor = useOpenDocumentEditor();
   const hasDocuments = useAppSelector(selectHasDocuments);
-  const isCovered = useAppSelector(selectAreDocumentsLocked);
+  const isLocked = useAppSelector(selectAreDocumentsLocked);
   const title = t("common.modules.documents");
   const addAction = { label: t("documents.new"), onPress: () => openEditor() };
 
-  if (isCovered) {
+  if (isLocked) {
     return (
       <TabScreen title={title}>
         <LockedState />

@@ -20,7 +20,7 @@ export function DocumentLockGate({ children }: { children: ReactNode }): ReactNo
   const navigation = useNavigation();
   const showOverlay = useOverlay();
   const isFocused = useIsFocused();
-  const isCovered = useAppSelector(selectAreDocumentsLocked);
+  const isLocked = useAppSelector(selectAreDocumentsLocked);
 
   useEffect(() => {
     void dispatch(unlockDocuments());
@@ -28,14 +28,13 @@ export function DocumentLockGate({ children }: { children: ReactNode }): ReactNo
 
   // As an overlay, the cover also hides any sheet that the screen has open.
   useLayoutEffect(
-    () =>
-      isCovered && isFocused ? showOverlay(<LockCover onBack={() => navigation.goBack()} />) : undefined,
-    [isCovered, isFocused, navigation, showOverlay],
+    () => (isLocked && isFocused ? showOverlay(<LockCover onBack={() => navigation.goBack()} />) : undefined),
+    [isLocked, isFocused, navigation, showOverlay],
   );
 
   // The overlay is gone before a transition ends, so the screen itself is hidden too.
   return (
-    <View aria-hidden={isCovered} collapsable={false} style={[styles.fill, isCovered && styles.hidden]}>
+    <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>
       {children}
     </View>
   );

@@ -5,7 +5,7 @@ import { useAppDispatch } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { unlockDocuments } from "../../store/lock/thunks";
 
-/** Replaces a screen's documents while they are covered. */
+/** Replaces a screen's documents while they are locked. */
 export function LockedState(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useI18n();

@@ -5,7 +5,7 @@ import { useAppDispatch } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { unlockDocuments } from "../../store/lock/thunks";
 
-/** Replaces covered documents in a card or a list that also shows other things. */
+/** Replaces locked documents in a card or a list that also shows other things. */
 export function UnlockRow(): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useI18n();

@@ -22,6 +22,8 @@ import { RADIUS, SPACING } from "../../theme/tokens";
 import { PhotoBusyTile, PhotoSourceTiles } from "./PhotoSourceTiles";
 import type { PhotoFieldBinding } from "./usePhotoForm";
 
+const MIN_PREVIEW_HEIGHT = 168;
+
 interface PhotoFieldProps extends PhotoFieldBinding {
   /** A heading that tells a second photo from the first. It is added to the name of each control. */
   label?: string;
@@ -41,7 +43,7 @@ export function PhotoField({
   const navigation = useNavigation();
   const showOverlay = useOverlay();
   const { t } = useI18n();
-  const { colors } = useTheme();
+  const { colors, contentWidth } = useTheme();
   const getAccessibleName = (text: string): string => (label ? `${text}, ${label}` : text);
   const sourceActions: IconAction[] = [
     { icon: "camera-outline", label: t("photos.take"), onPress: () => onPick("camera") },
@@ -64,7 +66,11 @@ export function PhotoField({
               navigation.navigate("PhotoViewer", { path, title: label ?? t("photos.photo"), isDocument })
             }
           >
-            <Thumbnail path={path} placeholder={<MissingPhoto />} style={styles.preview} />
+            <Thumbnail
+              path={path}
+              placeholder={<MissingPhoto />}
+              style={[styles.preview, { height: Math.max(MIN_PREVIEW_HEIGHT, Math.round(contentWidth / 2)) }]}
+            />
             <View style={[styles.expandBadge, { backgroundColor: colors.surface }]}>
               <Icon name="expand-outline" size={18} />
             </View>
@@ -130,7 +136,7 @@ function PhotoFailureBanner({ failure }: { failure: PhotoFailure }): ReactNode {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  preview: { flex: 1, height: 168, borderWidth: 0, borderRadius: 0 },
+  preview: { flex: 1, borderWidth: 0, borderRadius: 0 },
   expandBadge: {
     position: "absolute",
     top: SPACING.sm,

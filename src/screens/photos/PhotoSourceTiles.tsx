@@ -16,9 +16,10 @@ interface PhotoSourceTilesProps {
 }
 
 export function PhotoSourceTiles({ actions, getAccessibleName }: PhotoSourceTilesProps): ReactNode {
-  const { colors, isStacked, isHighContrast, borderWidth } = useTheme();
+  const { colors, isSimple, isStacked, isHighContrast, borderWidth } = useTheme();
+  const isSideBySide = !isSimple && !isStacked;
   return (
-    <View style={[styles.tiles, !isStacked && styles.row]}>
+    <View style={[styles.tiles, isSideBySide && styles.row]}>
       {actions.map(({ icon, label, onPress }) => (
         <Touchable
           key={label}
@@ -27,7 +28,7 @@ export function PhotoSourceTiles({ actions, getAccessibleName }: PhotoSourceTile
           onPress={onPress}
           style={[
             styles.tile,
-            !isStacked && styles.sideBySideTile,
+            isSideBySide && styles.sideBySideTile,
             { backgroundColor: colors.primaryContainer },
             isHighContrast && { borderWidth, borderColor: colors.primary },
           ]}

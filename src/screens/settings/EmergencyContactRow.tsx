@@ -8,6 +8,7 @@ import { useI18n } from "../../i18n/I18nContext";
 import { updateSettings } from "../../store/core/actions";
 import { selectSettings } from "../../store/core/selectors";
 import { commitAction } from "../../store/core/thunks";
+import { useTheme } from "../../theme/ThemeContext";
 import { FormSheet } from "../shared/FormSheet";
 import { createContactDraft, parseContactDraft } from "./contactDraft";
 import { EmergencyContactFields } from "./EmergencyContactFields";
@@ -15,7 +16,9 @@ import { EmergencyContactFields } from "./EmergencyContactFields";
 export function EmergencyContactRow({ isInitiallyOpen }: { isInitiallyOpen: boolean }): ReactNode {
   const { t } = useI18n();
   const showOverlay = useOverlay();
+  const { isStacked } = useTheme();
   const { emergencyName, emergencyPhone } = useAppSelector(selectSettings);
+  const contact = [emergencyName, emergencyPhone].filter(Boolean).join(isStacked ? "\n" : " · ");
 
   useEffect(() => {
     if (isInitiallyOpen) {
@@ -27,9 +30,7 @@ export function EmergencyContactRow({ isInitiallyOpen }: { isInitiallyOpen: bool
     <Row
       icon="call-outline"
       label={t("settings.contact.title")}
-      description={
-        [emergencyName, emergencyPhone].filter(Boolean).join(" · ") || t("settings.contact.explanation")
-      }
+      description={contact || t("settings.contact.explanation")}
       onPress={() => showOverlay(<EmergencyContactSheet />)}
     />
   );
