@@ -79,6 +79,34 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "summary-backed-up",
+    async open(context) {
+      const { page, t } = context;
+      await startRestore(context, createBackupText({ receipts: [], documents: [] }));
+      await page.getByRole("button", { name: t("backup.restore.backUpFirst") }).click();
+      await page.getByRole("button", { name: t("backup.make.saveToDirectory") }).click();
+      await page.getByText(t("backup.restore.backedUp")).waitFor();
+    },
+  },
+  {
+    name: "restoring",
+    modes: EVERYDAY_AND_SIMPLE,
+    async open(context) {
+      const { page, app, t } = context;
+      await startRestore(context, createBackupText());
+      await app.configureDevice({ suspendsStorageWrites: true });
+      await page.getByRole("button", { name: t("backup.restore.confirm"), exact: true }).click();
+      await page.getByRole("dialog", { name: t("backup.restore.progress") }).waitFor();
+    },
+  },
+  {
+    name: "not-a-backup",
+    async open(context) {
+      await startRestore(context, "Milk, bread, eggs");
+      await context.page.getByText(context.t("backup.failures.notBackup")).waitFor();
+    },
+  },
+  {
     name: "refusal",
     async open(context) {
       await startRestore(context, createBackupText({ receipts: [buildReceipt({ date: "2027-02-30" })] }));

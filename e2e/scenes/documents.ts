@@ -85,6 +85,7 @@ export const scenes: Scene[] = [
     isTall: true,
     open: (context) => openDocument(context, "Passport"),
   },
+  { name: "editor-expired", open: (context) => openDocument(context, "Car insurance") },
   {
     name: "editor-both-sides",
     data: buildData({

@@ -18,6 +18,7 @@ async function openCurrencyStep(context: SceneContext): Promise<void> {
 export const scenes: Scene[] = [
   { name: "language", data: "none" },
   { name: "mode", data: "none", modes: EVERYDAY_AND_SIMPLE, open: openModeStep },
+  { name: "text-size", data: "none", modes: ["simple"], isTall: true, open: openModeStep },
   { name: "currency", data: "none", modes: EVERYDAY_AND_SIMPLE, open: openCurrencyStep },
   {
     name: "contact",
@@ -29,7 +30,7 @@ export const scenes: Scene[] = [
       await page.getByRole("button", { name: t("common.continue") }).click();
       await page.getByLabel(t("settings.contact.name"), { exact: true }).fill("My neighbour");
       await page.getByRole("button", { name: t("onboarding.finish") }).click();
-      await page.getByText(t("settings.contact.phoneMissing")).waitFor();
+      await page.getByText(t("settings.contact.phoneMissing")).scrollIntoViewIfNeeded();
     },
   },
 ];

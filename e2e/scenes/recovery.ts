@@ -11,6 +11,14 @@ export const scenes: Scene[] = [
   { name: "newer-version", open: (context) => restartWithIndex(context, '{"formatVersion":2}') },
   { name: "missing-index", open: (context) => restartWithIndex(context, null) },
   {
+    name: "retry-failed",
+    async open(context) {
+      await restartWithIndex(context, "{");
+      await context.page.getByRole("button", { name: context.t("common.tryAgain") }).click();
+      await context.page.getByText(context.t("recovery.retryFailed")).waitFor();
+    },
+  },
+  {
     name: "start-again",
     async open(context) {
       await restartWithIndex(context, null);

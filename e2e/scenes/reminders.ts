@@ -26,6 +26,11 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "banner-failed",
+    device: { failsScheduling: true },
+    open: ({ page, t }) => page.getByText(t("reminders.banner.failed")).waitFor(),
+  },
+  {
     name: "permission",
     data: "empty",
     device: { notificationPermission: "undetermined" },

@@ -7,16 +7,14 @@ async function openScreen(context: SceneContext): Promise<void> {
   await page.getByRole("heading", { name: t("common.settings") }).waitFor();
 }
 
+async function openSheet(context: SceneContext, rowLabel: string): Promise<void> {
+  await openScreen(context);
+  await context.page.getByRole("button", { name: new RegExp(`^${rowLabel},`) }).click();
+  await context.page.getByRole("dialog").waitFor();
+}
+
 function createSheetScene(name: string, getRowLabel: (context: SceneContext) => string): Scene {
-  return {
-    name,
-    modes: EVERYDAY_AND_SIMPLE,
-    async open(context) {
-      await openScreen(context);
-      await context.page.getByRole("button", { name: new RegExp(`^${getRowLabel(context)},`) }).click();
-      await context.page.getByRole("dialog").waitFor();
-    },
-  };
+  return { name, modes: EVERYDAY_AND_SIMPLE, open: (context) => openSheet(context, getRowLabel(context)) };
 }
 
 export const scenes: Scene[] = [
@@ -24,4 +22,22 @@ export const scenes: Scene[] = [
   createSheetScene("mode", ({ t }) => t("settings.mode")),
   createSheetScene("language", ({ t }) => t("settings.language")),
   createSheetScene("emergency-contact", ({ t }) => t("settings.contact.title")),
+  {
+    name: "emergency-contact-error",
+    async open(context) {
+      const { page, t } = context;
+      await openSheet(context, t("settings.contact.title"));
+      await page.getByLabel(t("settings.contact.phone"), { exact: true }).fill("ask Anna");
+      await page.getByRole("button", { name: t("common.save"), exact: true }).click();
+      await page.getByText(t("settings.contact.phoneUnreadable")).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "colours",
+    modes: ["simple"],
+    async open(context) {
+      await openScreen(context);
+      await context.page.getByRole("radio", { name: context.t("settings.colours.plum") }).click();
+    },
+  },
 ];
