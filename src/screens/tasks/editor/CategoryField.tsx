@@ -8,6 +8,8 @@ import type { TaskCategory } from "../../../domain/tasks/task";
 import { useAppSelector } from "../../../hooks/storeHooks";
 import { useI18n } from "../../../i18n/I18nContext";
 import { selectMode } from "../../../store/core/selectors";
+import { useTheme } from "../../../theme/ThemeContext";
+import { MAX_CONTENT_WIDTH } from "../../../theme/tokens";
 import { TASK_CATEGORY_ICONS, listCategories } from "../categories";
 
 const COMMON_CATEGORY_COUNT = 5;
@@ -21,10 +23,13 @@ interface CategoryFieldProps {
 export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNode {
   const { t } = useI18n();
   const mode = useAppSelector(selectMode);
+  const { contentWidth } = useTheme();
   const allCategories = listCategories(mode);
   const commonCategories = allCategories.slice(0, COMMON_CATEGORY_COUNT);
   const [nonMedicineCategory] = useState(value === "medicine" ? "other" : value);
-  const [isExpanded, setIsExpanded] = useState(value !== "other" && !commonCategories.includes(value));
+  const [isExpanded, setIsExpanded] = useState(
+    contentWidth >= MAX_CONTENT_WIDTH || (value !== "other" && !commonCategories.includes(value)),
+  );
 
   if (mode === "simple") {
     return (
