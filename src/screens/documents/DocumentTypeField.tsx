@@ -55,7 +55,7 @@ export function DocumentTypeField({ value, onChange, isNewDocument }: DocumentTy
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -SPACING.xs, marginTop: -SPACING.xs },
   // A minimum, so that a long label widens its cell and is not broken.
   cell: { minWidth: "50%", maxWidth: "100%", paddingHorizontal: SPACING.xs },
 });

@@ -20,7 +20,7 @@ export const settings: Translation<typeof english> = {
     },
     simple: {
       name: "Eenvoudig",
-      description: "Grote letters, grote knoppen en bellen met één tik",
+      description: "Grote letters, grote knoppen en snel iemand bellen",
     },
   },
   language: "Taal",

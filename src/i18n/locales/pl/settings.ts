@@ -20,7 +20,7 @@ export const settings: Translation<typeof english> = {
     },
     simple: {
       name: "Prosty",
-      description: "Duży tekst, duże przyciski i połączenie jednym dotknięciem",
+      description: "Duży tekst, duże przyciski i szybkie dzwonienie",
     },
   },
   language: "Język",
