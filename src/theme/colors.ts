@@ -41,7 +41,7 @@ const INVERSE_SCHEMES: Record<ColorScheme, ColorScheme> = {
 };
 
 const SCRIMS: Record<ColorScheme, string> = {
-  light: "#1B243880",
+  light: "#1B243866",
   dark: "#000000A6",
   lightHighContrast: "#00000099",
   darkHighContrast: "#000000B3",

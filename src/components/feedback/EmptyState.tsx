@@ -22,7 +22,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
   const isWindowShort = useWindowDimensions().height < MIN_SPACIOUS_HEIGHT;
   const isCompact = isStacked || isWindowShort;
   // With large text in a short window, the drawing would push the action out of view.
-  const hasIllustration = !(isStacked && isWindowShort);
+  const hasIllustration = !(action && isStacked && isWindowShort);
   return (
     <View style={[styles.container, !isCompact && styles.spacious]}>
       {hasIllustration && <Illustration name={illustration} width={isCompact ? 140 : 210} />}

@@ -36,6 +36,7 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const isBlank = text.trim() === "";
+  const hasSeveralLines = splitLines(text).length > 1;
   const isButtonBelow = useIsButtonBelow();
   // With the button below, a row of chips would leave no room for the list above the keyboard.
   const hasSuggestions = !isButtonBelow && error === undefined && (isBlank || draftItem !== undefined);
@@ -54,7 +55,13 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
       {hasSuggestions && (
         <SuggestionChips listId={listId} query={draftItem?.name ?? ""} onSelect={submitName} />
       )}
-      <View style={[styles.bar, !isButtonBelow && styles.sideBySide]}>
+      <View
+        style={[
+          styles.bar,
+          !isButtonBelow && styles.sideBySide,
+          !isButtonBelow && hasSeveralLines && styles.bottomAligned,
+        ]}
+      >
         <View
           style={[
             styles.frame,
@@ -77,7 +84,7 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
             autoFocus={autoFocus}
             // A single-line input drops the line breaks of a pasted list.
             multiline
-            numberOfLines={splitLines(text).length > 1 ? MAX_VISIBLE_LINE_COUNT : 1}
+            numberOfLines={hasSeveralLines ? MAX_VISIBLE_LINE_COUNT : 1}
             submitBehavior="submit"
             enterKeyHint="next"
             onSubmitEditing={submit}
@@ -106,8 +113,14 @@ export function AddBar({ listId, autoFocus, saveItems }: AddBarProps): ReactNode
 const styles = StyleSheet.create({
   bar: { gap: SPACING.sm },
   sideBySide: { flexDirection: "row" },
+  bottomAligned: { alignItems: "flex-end" },
   fill: { flex: 1 },
   frame: { justifyContent: "center", borderRadius: RADIUS.field },
   input: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: 14 },
-  addButton: { width: MIN_HEIGHT, justifyContent: "center", borderRadius: RADIUS.button },
+  addButton: {
+    width: MIN_HEIGHT,
+    minHeight: MIN_HEIGHT,
+    justifyContent: "center",
+    borderRadius: RADIUS.button,
+  },
 });

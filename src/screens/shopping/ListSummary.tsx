@@ -39,9 +39,11 @@ export const ListSummary = memo(function ListSummary({
           <AppText variant={nameVariant} style={styles.name}>
             {list.name}
           </AppText>
-          <AppText variant={nameVariant === "detail" ? "detail" : "body"} color="textMuted">
-            {progress.text}
-          </AppText>
+          {progress.hasItems && (
+            <AppText variant={nameVariant === "detail" ? "detail" : "body"} color="textMuted">
+              {progress.text}
+            </AppText>
+          )}
         </View>
         {hasPreview && <ItemPreview listId={list.id} />}
         <ProgressBar fraction={progress.fraction} />
