@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectTimeZone, selectToday } from "../../store/core/selectors";
 import { reopenTask } from "../../store/tasks/completionThunks";
-import { selectLatestCompletions } from "../../store/tasks/selectors";
+import { selectLatestCompletion } from "../../store/tasks/selectors";
 import type { TaskDetail } from "./TaskDetails";
 import { TaskRowLayout } from "./TaskRowLayout";
 import { formatDueAt } from "./taskTexts";
@@ -33,7 +33,7 @@ export const CompletedRow = memo(function CompletedRow({
   const timeZone = useAppSelector(selectTimeZone);
   const { isToggled, markToggled } = useToggledRow(id, freezeList);
   const canReopen = useAppSelector(
-    (state) => !completion || selectLatestCompletions(state).get(task.id) === completion,
+    (state) => !completion || selectLatestCompletion(state, task.id) === completion,
   );
 
   const localCompletedAt = localizeInstant(completedAt, timeZone);
