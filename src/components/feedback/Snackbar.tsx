@@ -26,7 +26,7 @@ export function Snackbar({ message, actions }: SnackbarProps): ReactNode {
         getEntranceStyle(theme, "rise"),
       ]}
     >
-      <AppText color="inverseText" style={styles.message}>
+      <AppText color="inverseText" style={[styles.message, theme.isStacked && styles.stackedMessage]}>
         {message}
       </AppText>
       <ActionRow>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   message: { flexGrow: 1, flexBasis: "60%", paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
+  stackedMessage: { flexBasis: "100%" },
 });

@@ -80,6 +80,7 @@ export function TaskRowLayout({
       </View>
     );
   }
+  const checkboxStyle = [styles.checkbox, isStacked && styles.stackedCheckbox];
   return (
     <View style={styles.row}>
       {toggle ? (
@@ -89,12 +90,12 @@ export function TaskRowLayout({
           aria-checked={isChecked}
           onPress={toggle.onPress}
           disabled={isDisabled}
-          style={[styles.checkbox, isStacked && styles.stackedCheckbox]}
+          style={checkboxStyle}
         >
           <CheckMark isChecked={isChecked} />
         </Touchable>
       ) : (
-        <View style={styles.checkbox}>
+        <View style={checkboxStyle}>
           <Icon name="checkmark" color="textMuted" />
         </View>
       )}
@@ -105,7 +106,7 @@ export function TaskRowLayout({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  checkbox: { width: CHECKBOX_WIDTH, alignItems: "center", justifyContent: "center" },
+  checkbox: { width: CHECKBOX_WIDTH, flexDirection: "row", alignItems: "center", justifyContent: "center" },
   // A title of many lines would put a centred checkbox out of view.
   stackedCheckbox: { alignItems: "flex-start", paddingTop: SPACING.md },
   fill: { flex: 1 },
