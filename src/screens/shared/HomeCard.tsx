@@ -18,20 +18,10 @@ interface HomeCardProps {
   onOpen: () => void;
   /** Shown in place of `children` while the module has nothing to show. */
   emptyPrompt?: UserAction;
-  /** Shown above `emptyPrompt`. */
-  emptyContent?: ReactNode;
   children?: ReactNode;
 }
 
-export function HomeCard({
-  icon,
-  title,
-  status,
-  onOpen,
-  emptyPrompt,
-  emptyContent,
-  children,
-}: HomeCardProps): ReactNode {
+export function HomeCard({ icon, title, status, onOpen, emptyPrompt, children }: HomeCardProps): ReactNode {
   const { isSimple, isStacked } = useTheme();
   return (
     <Card style={styles.card}>
@@ -54,14 +44,7 @@ export function HomeCard({
         </View>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </Touchable>
-      {emptyPrompt ? (
-        <>
-          {emptyContent}
-          <Button variant="tonal" icon="add" {...emptyPrompt} style={styles.prompt} />
-        </>
-      ) : (
-        children
-      )}
+      {emptyPrompt ? <Button variant="tonal" icon="add" {...emptyPrompt} style={styles.prompt} /> : children}
     </Card>
   );
 }

@@ -8,16 +8,11 @@ import { Row } from "../../components/lists/Row";
 import type { TodayEntry } from "../../domain/tasks/todayEntries";
 import { useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
-import {
-  selectHasTasks,
-  selectNextTasks,
-  selectTaskGroups,
-  selectTodayEntries,
-} from "../../store/tasks/selectors";
+import { selectNextTasks, selectTaskGroups, selectTodayEntries } from "../../store/tasks/selectors";
 import { useTheme } from "../../theme/ThemeContext";
 import { SPACING } from "../../theme/tokens";
 import { HomeCard } from "../shared/HomeCard";
-import { NoTasksMessage } from "./NoTasksMessage";
+import { NoTasksPrompt } from "./NoTasksPrompt";
 import { TaskRow } from "./TaskRow";
 import { TaskRowLayout, useTaskDividerInset } from "./TaskRowLayout";
 import { formatTimeOfDay } from "./taskTexts";
@@ -44,24 +39,14 @@ function useCardProps(): Pick<ComponentProps<typeof HomeCard>, "icon" | "status"
 }
 
 function NextTasksCard(): ReactNode {
-  const navigation = useNavigation();
   const { t } = useI18n();
   const cardProps = useCardProps();
   const dividerInset = useTaskDividerInset();
-  const hasTasks = useAppSelector(selectHasTasks);
   const { shownValue: tasks, freezeList } = useFrozenList(useAppSelector(selectNextTasks));
-  const emptyPrompt = {
-    label: t(hasTasks ? "tasks.card.addAnother" : "tasks.addFirst"),
-    onPress: () => navigation.navigate("TaskEditor"),
-  };
 
   return (
-    <HomeCard
-      {...cardProps}
-      title={t("tasks.card.title")}
-      emptyPrompt={tasks.length === 0 ? emptyPrompt : undefined}
-      emptyContent={<NoTasksMessage state={hasTasks ? "allDone" : "empty"} />}
-    >
+    <HomeCard {...cardProps} title={t("tasks.card.title")}>
+      {tasks.length === 0 && <NoTasksPrompt />}
       <DividedRows inset={dividerInset}>
         {tasks.map((task) => (
           <TaskRow key={task.id} task={task} freezeList={freezeList} />
