@@ -6,8 +6,8 @@ export const spending: Translation<typeof english> = {
   thisMonth: "Questo mese",
   chart: "Uscite in sei mesi",
   change: {
-    less: "%{amount} in meno rispetto a %{month}",
-    more: "%{amount} in più rispetto a %{month}",
+    less: "%{amount} in meno di %{month}",
+    more: "%{amount} in più di %{month}",
     same: "Come nel mese di %{month}",
   },
   empty: {
