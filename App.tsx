@@ -9,10 +9,11 @@ import type { Services } from "./src/services/services";
 import { ServicesContext } from "./src/services/ServicesContext";
 import { createAppStore } from "./src/store/createAppStore";
 import { startApp } from "./src/store/startApp";
+import { loadFonts } from "./src/theme/loadFonts";
 
 export function App({ services }: { services: Services }): ReactNode {
   const [store] = useState(() => createAppStore(services));
-  useEffect(() => store.dispatch(startApp()), [store]);
+  useEffect(() => store.dispatch(startApp(loadFonts())), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -1,4 +1,3 @@
-import { useFonts } from "expo-font";
 import { useEffect, type ReactNode } from "react";
 import { shallowEqual } from "react-redux";
 
@@ -12,7 +11,6 @@ import { useServices } from "../services/ServicesContext";
 import { selectI18n, selectSettings } from "../store/core/selectors";
 import type { RootState } from "../store/rootReducer";
 import type { AppearanceSettings } from "../theme/createTheme";
-import { FONT_ASSETS } from "../theme/fontAssets";
 import { ThemeProvider } from "../theme/ThemeContext";
 import { RootNavigator } from "./RootNavigator";
 
@@ -21,25 +19,21 @@ function selectAppearanceSettings(state: RootState): AppearanceSettings {
   return { mode, theme, colourTheme, highContrast, textScale };
 }
 
-/** The providers that depend on the stored settings. The splash screen stays until those and the fonts have loaded. */
+/** The splash screen stays until the stored data and the fonts have loaded. */
 export function AppContent(): ReactNode {
+  const isLoading = useAppSelector((state) => state.storage.status === "loading");
+  return isLoading ? null : <LoadedContent />;
+}
+
+/** The providers that depend on the stored settings. */
+function LoadedContent(): ReactNode {
   const { lifecycle } = useServices();
   const i18n = useAppSelector(selectI18n);
   const appearanceSettings = useAppSelector(selectAppearanceSettings, shallowEqual);
-  const isDataLoading = useAppSelector((state) => state.storage.status === "loading");
-  // A font that fails to load must not keep people from their reminders: the system font replaces it.
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = !isDataLoading && (areFontsLoaded || fontError !== null);
-
   useEffect(() => {
-    if (isReady) {
-      lifecycle.hideSplashScreen();
-    }
-  }, [isReady, lifecycle]);
+    lifecycle.hideSplashScreen();
+  }, [lifecycle]);
 
-  if (!isReady) {
-    return null;
-  }
   return (
     <I18nContext value={i18n}>
       <ThemeProvider settings={appearanceSettings}>

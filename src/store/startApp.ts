@@ -12,7 +12,7 @@ import { watchNotificationResponses } from "./reminders/responseThunks";
 import type { AppThunk } from "./storeTypes";
 
 /** Loads the data and connects the store to the phone's events. Returns the function that disconnects it. */
-export function startApp(): AppThunk<() => void> {
+export function startApp(fontsLoaded?: Promise<void>): AppThunk<() => void> {
   return (dispatch, _getState, { services }) => {
     const stopFunctions = [
       dispatch(watchClock()),
@@ -20,7 +20,7 @@ export function startApp(): AppThunk<() => void> {
       dispatch(watchNotificationResponses()),
       services.screenReader.subscribe((isEnabled) => dispatch(setScreenReaderEnabled(isEnabled))),
     ];
-    void dispatch(loadData()).then(() => dispatch(removeOldExportFiles()));
+    void dispatch(loadData(fontsLoaded)).then(() => dispatch(removeOldExportFiles()));
     return () => stopFunctions.forEach((stop) => stop());
   };
 }

@@ -7,9 +7,10 @@ import { deleteRecords, setLoadedData, startFirstRun, startRecovery } from "./ac
 import { readClock } from "./deviceState";
 import { showNotice, type NoticeContent } from "./noticeState";
 
-export function loadData(): AppThunk<Promise<void>> {
+/** The data enters the store after `fontsLoaded`, so that the first screen renders before any reminder is planned. */
+export function loadData(fontsLoaded?: Promise<void>): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository, services }) => {
-    const result = await repository.load();
+    const [result] = await Promise.all([repository.load(), fontsLoaded]);
     if (result.status === "loaded") {
       dispatch(setLoadedData(result));
     } else if (result.status === "empty") {
