@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ComponentProps, ReactNode } from "react";
+import { useDeferredValue, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "../../components/AppText";
@@ -42,7 +42,9 @@ function NextTasksCard(): ReactNode {
   const { t } = useI18n();
   const cardProps = useCardProps();
   const dividerInset = useTaskDividerInset();
-  const { shownValue: tasks, freezeList } = useFrozenList(useAppSelector(selectNextTasks));
+  // Home stays mounted behind the other screens, whose changes must be painted first.
+  const nextTasks = useDeferredValue(useAppSelector(selectNextTasks));
+  const { shownValue: tasks, freezeList } = useFrozenList(nextTasks);
 
   return (
     <HomeCard {...cardProps} title={t("tasks.card.title")}>
