@@ -1,5 +1,5 @@
 import { I18n } from "i18n-js";
-import { de, en, es, fr, it, nl, pl } from "make-plural/cardinals";
+import { de, en, es, fr, it, nl, pl } from "make-plural";
 
 import type { Language } from "../domain/settings";
 import { getTranslation, type EnglishTranslation } from "./translations";
