@@ -13,7 +13,6 @@ import { useServices } from "../../services/ServicesContext";
 import { selectDefaultCurrency, selectToday } from "../../store/core/selectors";
 import { commitAction } from "../../store/core/thunks";
 import { saveReceipt } from "../../store/receipts/actions";
-import { selectShopIndex } from "../../store/receipts/selectors";
 import type { StackScreenProps } from "../../types/routes";
 import { PhotoField } from "../photos/PhotoField";
 import { usePhotoForm } from "../photos/usePhotoForm";
@@ -28,6 +27,7 @@ import {
   type ReceiptDraft,
 } from "./receiptDraft";
 import { ShopSuggestions } from "./ShopSuggestions";
+import { useShopIndex } from "./useShopIndex";
 
 export function ReceiptEditorScreen({ route }: StackScreenProps<"ReceiptEditor">): ReactNode {
   const dispatch = useAppDispatch();
@@ -38,14 +38,11 @@ export function ReceiptEditorScreen({ route }: StackScreenProps<"ReceiptEditor">
   const today = useAppSelector(selectToday);
   const defaultCurrency = useAppSelector(selectDefaultCurrency);
   // Read once, so that the editor stays as it is while it closes after a save or a delete.
-  const [{ storedReceipt, shopIndex }] = useState(() => {
-    const state = store.getState();
+  const [storedReceipt] = useState(() => {
     const receiptId = route.params?.receiptId;
-    return {
-      storedReceipt: receiptId === undefined ? undefined : findRecord(state.data, "receipts", receiptId),
-      shopIndex: selectShopIndex(state),
-    };
+    return receiptId === undefined ? undefined : findRecord(store.getState().data, "receipts", receiptId);
   });
+  const shopIndex = useShopIndex();
 
   const form = usePhotoForm<ReceiptDraft, Omit<Receipt, "id">>({
     createDraft: () =>

@@ -121,6 +121,16 @@ describe("the editor", () => {
     expect(screen.getByRole("radio", { name: "Electronics" })).toBeChecked();
   });
 
+  test("suggests a shop whose last receipt is older than hundreds of others", async () => {
+    const newerReceipts = Array.from({ length: 300 }, () => buildReceipt({ date: "2027-01-10" }));
+    await openReceipts([...newerReceipts, buildReceipt({ shop: "Radio shop", date: "2020-01-10" })]);
+    await pressButton("New receipt");
+
+    await typeText("Shop", "rad");
+
+    expect(screen.getByRole("button", { name: "Use Radio shop" })).toBeOnTheScreen();
+  });
+
   test("shows each error at its field and keeps the input", async () => {
     const services = await openReceipts([]);
     await pressButton("New receipt");
