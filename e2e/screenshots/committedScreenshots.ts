@@ -6,5 +6,6 @@ export const COMMITTED_SCREENSHOTS: Record<string, string[]> = {
   "shopping.png": ["shopping/lists.light", "shopping/list.light", "shopping/menu.light"],
   "receipts.png": ["receipts/list.light", "spending/category.light", "spending/over-budget.light"],
   "documents.png": ["documents/list.light", "documents/renewal.light", "documents/locked.dark"],
+  "settings.png": ["firstRun/language.light", "firstRun/mode.light", "settings/colours.light"],
   "backup.png": ["backup/settings.light", "backup/destination.light", "backup/first-run.light"],
 };
