@@ -10,7 +10,7 @@ export interface SectionLabelProps {
   color?: ColorName;
   /** A count or a total. */
   detail?: string;
-  /** A control in place of `detail`. */
+  /** An `InlineButton` in place of `detail`. */
   trailing?: ReactNode;
 }
 
@@ -20,12 +20,12 @@ export function SectionLabel({ title, color = "accent", detail, trailing }: Sect
       <AppText role="heading" variant="label" color={color} style={styles.title}>
         {title}
       </AppText>
-      {trailing ??
-        (detail !== undefined && (
-          <AppText variant="detailStrong" color="textMuted" style={styles.detail}>
-            {detail}
-          </AppText>
-        ))}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!trailing && detail !== undefined && (
+        <AppText variant="detailStrong" color="textMuted" style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -51,5 +51,7 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1, textTransform: "uppercase", letterSpacing: 0.8 },
   detail: { flexShrink: 1 },
+  // Offsets the button's padding, so that its label lines up with the title and with other sections' counts.
+  trailing: { flexShrink: 1, marginHorizontal: -SPACING.md },
   section: { gap: SPACING.sm, paddingTop: SPACING.xs },
 });

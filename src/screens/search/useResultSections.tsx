@@ -1,12 +1,10 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { InlineButton } from "../../components/controls/InlineButton";
 import type { ListSection } from "../../components/lists/GroupedList";
 import type { Module } from "../../domain/modes";
 import type { SearchableRecords } from "../../domain/search/searchRecords";
 import { useI18n } from "../../i18n/I18nContext";
-import { SPACING } from "../../theme/tokens";
 import { createResults, type SearchResult } from "./searchResult";
 
 /** A section starts this short, so that thousands of tasks cannot bury the one matching document. */
@@ -44,13 +42,11 @@ export function useResultSections(
         const detail = formatNumber(matchCount);
         const showAllLabel = t("search.showAll", { count: detail });
         const showAllButton = (
-          <View style={styles.showAllButton}>
-            <InlineButton
-              label={showAllLabel}
-              accessibleName={`${showAllLabel}, ${title}`}
-              onPress={() => setExpansions([...expansions, { module, query }])}
-            />
-          </View>
+          <InlineButton
+            label={showAllLabel}
+            accessibleName={`${showAllLabel}, ${title}`}
+            onPress={() => setExpansions([...expansions, { module, query }])}
+          />
         );
         return {
           key: module,
@@ -61,8 +57,3 @@ export function useResultSections(
     [expansions, formatNumber, hasUnlockRow, matches, query, t],
   );
 }
-
-const styles = StyleSheet.create({
-  // Offsets the button's padding, so that its label lines up with the counts of the other sections.
-  showAllButton: { flexShrink: 1, marginHorizontal: -SPACING.md },
-});

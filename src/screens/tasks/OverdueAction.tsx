@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { InlineButton } from "../../components/controls/InlineButton";
 import { Dialog } from "../../components/overlays/Dialog";
@@ -11,7 +10,6 @@ import { useAppDispatch, useAppSelector } from "../../hooks/storeHooks";
 import { useI18n } from "../../i18n/I18nContext";
 import { selectNow } from "../../store/core/selectors";
 import { moveTasksToToday, skipTasks } from "../../store/tasks/rescheduleThunks";
-import { SPACING } from "../../theme/tokens";
 
 /** Moves the overdue tasks to today. Once only those that cannot move are left, it offers to skip them. */
 export function OverdueAction({ tasks }: { tasks: readonly Task[] }): ReactNode {
@@ -35,14 +33,5 @@ export function OverdueAction({ tasks }: { tasks: readonly Task[] }): ReactNode 
     ? { label: t("tasks.actions.moveToToday"), onPress: moveToToday }
     : { label: t("tasks.actions.skip"), onPress: askToSkip };
 
-  return (
-    <View style={styles.container}>
-      <InlineButton {...action} />
-    </View>
-  );
+  return <InlineButton {...action} />;
 }
-
-const styles = StyleSheet.create({
-  // The label lines up with the section's title and with the counts of the other sections.
-  container: { flexShrink: 1, marginHorizontal: -SPACING.md },
-});
