@@ -21,7 +21,7 @@ interface FrozenList<Value> {
  */
 export function useFrozenList<Value>(value: Value): FrozenList<Value> {
   const { isSimple } = useTheme();
-  const [snapshot, setSnapshot] = useState<{ value: Value; callbacks: Parameters<FreezeList>[0][] }>();
+  const [snapshot, setSnapshot] = useState<{ value: Value; callbacks: (() => void)[] }>();
   const renderedValue = useRef(value);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function useFrozenList<Value>(value: Value): FrozenList<Value> {
     }
     const unfreezeList = (): void => {
       setSnapshot(undefined);
-      snapshot.callbacks.forEach((onUnfreeze) => onUnfreeze?.());
+      snapshot.callbacks.forEach((onUnfreeze) => onUnfreeze());
     };
     const timer = setTimeout(unfreezeList, isSimple ? SIMPLE_LIST_FREEZE_MS : LIST_FREEZE_MS);
     return () => clearTimeout(timer);
@@ -44,7 +44,7 @@ export function useFrozenList<Value>(value: Value): FrozenList<Value> {
     const initialSnapshot = { value: renderedValue.current, callbacks: [] };
     setSnapshot((current = initialSnapshot) => ({
       ...current,
-      callbacks: [...current.callbacks, onUnfreeze],
+      callbacks: onUnfreeze ? [...current.callbacks, onUnfreeze] : current.callbacks,
     }));
   }, []);
 
