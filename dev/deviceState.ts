@@ -26,6 +26,8 @@ export interface DeviceSettings {
   /** While true, a storage write never settles. */
   suspendsStorageWrites: boolean;
   failsScheduling: boolean;
+  /** While true, the device lock's prompt rejects. */
+  failsAuthentication: boolean;
 }
 
 export interface DeviceState extends DeviceSettings {
@@ -48,6 +50,7 @@ const INITIAL_STATE: DeviceState = {
   failsStorageWrites: false,
   suspendsStorageWrites: false,
   failsScheduling: false,
+  failsAuthentication: false,
   pendingNotifications: [],
   deliveredNotifications: [],
   actionLabels: { done: "Done", snooze: "Snooze" },

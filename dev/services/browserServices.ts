@@ -32,7 +32,13 @@ const links: SystemLinks = {
 
 const deviceLock: DeviceLock = {
   isAvailable: async () => getDeviceState().authenticationResult !== "unavailable",
-  authenticate: async () => getDeviceState().authenticationResult,
+  async authenticate() {
+    const { authenticationResult, failsAuthentication } = getDeviceState();
+    if (failsAuthentication) {
+      throw new Error("Authentication rejected because failsAuthentication is true");
+    }
+    return authenticationResult;
+  },
   setAppSwitcherProtection: async () => {},
 };
 

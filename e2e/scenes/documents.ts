@@ -60,6 +60,17 @@ export const scenes: Scene[] = [
   { name: "list-edge-cases", data: MANY_EXPIRING, open: openDocuments },
   { name: "empty", data: "empty", open: openDocuments },
   { name: "locked", ...LOCKED, open: openDocuments },
+  {
+    name: "locked-prompt-failed",
+    ...LOCKED,
+    device: { failsAuthentication: true },
+    async open(context) {
+      const { page, t } = context;
+      await openDocuments(context);
+      await page.getByRole("button", { name: t("lock.unlock"), exact: true }).click();
+      await page.getByText(t("lock.promptFailed")).waitFor();
+    },
+  },
   { name: "home-expiring", data: MANY_EXPIRING, isTall: true },
   {
     name: "home-all-in-order",

@@ -183,6 +183,19 @@ export const scenes: Scene[] = [
     open: (context) => openTask(context, TABLET),
   },
   {
+    name: "editor-ends-on-save",
+    data: takenData,
+    async open(context) {
+      const { page, t } = context;
+      await openTask(context, TABLET);
+      await page.getByRole("button", { name: t("common.moreOptions") }).click();
+      await page.getByRole("button", { name: t("taskEditor.until") }).click();
+      await page.getByLabel(t("pickers.typeDate")).fill("9.3.2027");
+      await page.keyboard.press("Enter");
+      await page.getByText(t("taskEditor.endsOnSave")).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "editor-custom-rule",
     data: customRuleData,
     isTall: true,
